@@ -1,0 +1,3 @@
+export const cafeRequests = {};
+
+export type CafeResponses = Record<never, never>;

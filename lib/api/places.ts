@@ -1,0 +1,3 @@
+export const placeRequests = {};
+
+export type PlaceResponses = Record<never, never>;

@@ -1,0 +1,3 @@
+export const promotionRequests = {};
+
+export type PromotionResponses = Record<never, never>;

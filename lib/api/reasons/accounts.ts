@@ -1,0 +1,8 @@
+export type AccountErrorReason =
+  | 'name_missing'
+  | 'name_too_long'
+  | 'password_missing'
+  | 'password_too_short'
+  | 'email_in_use'
+  | 'credentials_invalid'
+  | 'account_disabled';

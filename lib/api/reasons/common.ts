@@ -1,0 +1,11 @@
+export type CommonErrorReason =
+  | 'unknown'
+  | 'unreachable'
+  | 'unauthenticated'
+  | 'forbidden'
+  | 'invalid_request'
+  | 'rate_limited'
+  | 'cafe_required'
+  | 'cafe_not_found'
+  | 'order_not_found'
+  | 'email_invalid';

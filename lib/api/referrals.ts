@@ -1,0 +1,3 @@
+export const referralRequests = {};
+
+export type ReferralResponses = Record<never, never>;

@@ -1,0 +1,3 @@
+export const reviewRequests = {};
+
+export type ReviewResponses = Record<never, never>;

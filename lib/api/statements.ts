@@ -1,0 +1,3 @@
+export const statementRequests = {};
+
+export type StatementResponses = Record<never, never>;

@@ -1,0 +1,31 @@
+import type { Order, OrderLine } from '@/types/order';
+import type { DailyTotals } from '@/types/statistics';
+
+import { getBerlinMinutes } from '../berlinTime';
+import { getLineTotalCents } from '../pricing';
+import { addCounters } from './counters';
+
+function getItemSales(line: OrderLine): DailyTotals['items'] {
+  const { itemId, nameSnapshot, illustration, quantity } = line;
+  return {
+    [itemId]: { name: nameSnapshot, illustration, quantity, salesCents: getLineTotalCents(line) },
+  };
+}
+
+/** Returns what `order` adds to its café's figures, or null if it earns the café nothing. */
+export function getDailyContribution(order: Order): DailyTotals | null {
+  const isNotCollected = order.status === 'ready' && order.notCollectedAt !== null;
+  if (order.status !== 'collected' && !isNotCollected) return null;
+  const isPlatformFunded = order.promotion?.fundedBy === 'platform';
+  return {
+    date: order.pickupDate,
+    orderCount: 1,
+    notCollectedCount: isNotCollected ? 1 : 0,
+    revenueCents: order.totalCents - order.refundedCents,
+    refundedCents: order.refundedCents,
+    cafeDiscountCents: isPlatformFunded ? 0 : order.discountCents,
+    platformDiscountCents: isPlatformFunded ? order.discountCents : 0,
+    items: order.lines.map(getItemSales).reduce(addCounters, {}),
+    hours: { [Math.floor(getBerlinMinutes(order.pickupAt) / 60)]: 1 },
+  };
+}

@@ -1,0 +1,3 @@
+import type { kitTexts as englishTexts } from '../en/kit';
+
+export const kitTexts: typeof englishTexts = {};

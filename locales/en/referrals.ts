@@ -1,0 +1,5 @@
+import type { ReferralErrorReason } from '@/lib/api/reasons/referrals';
+
+export const referralTexts = {};
+
+export const referralErrors: Record<ReferralErrorReason, string> = {};

@@ -1,0 +1,5 @@
+import type { StatementErrorReason } from '@/lib/api/reasons/statements';
+
+export const statisticsTexts = {};
+
+export const statisticsErrors: Record<StatementErrorReason, string> = {};
