@@ -1,0 +1,1 @@
+export type PayPalGateway = Record<never, never>;

@@ -1,0 +1,5 @@
+import type { placeRequests } from '@/lib/api/places';
+
+import type { Callables } from '../core/callable';
+
+export const placeCallables: Callables<keyof typeof placeRequests> = {};
