@@ -1,0 +1,10 @@
+import { useMutation, type UseMutationResult } from '@tanstack/react-query';
+
+import type { Credentials } from '@/lib/credentials';
+import { signIn } from '@/services/auth';
+
+import { AUTHENTICATION_MUTATION_KEY } from './useSessionStatus';
+
+export function useSignIn(): UseMutationResult<void, Error, Credentials> {
+  return useMutation({ mutationKey: AUTHENTICATION_MUTATION_KEY, mutationFn: signIn });
+}

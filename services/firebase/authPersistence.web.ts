@@ -1,0 +1,2 @@
+// Browsers have no SecureStore.
+export { browserLocalPersistence as authPersistence } from 'firebase/auth';

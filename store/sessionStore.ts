@@ -1,0 +1,31 @@
+import { z } from 'zod/v3';
+import { create } from 'zustand';
+
+import { roleSchema, userSchema } from '@/types/user';
+
+import { createPersistedStore } from './persistedStore';
+
+/** The user is saved, so that the app opens signed in before Firebase Auth has answered. */
+export const useSessionStore = createPersistedStore({
+  name: 'session',
+  version: 1,
+  schema: z.object({
+    user: userSchema.nullable(),
+    isAdmin: z.boolean(),
+    /** Saved before the Auth user is created, so that an interrupted sign-up can resume. */
+    pendingSignUp: z.object({ displayName: z.string(), role: roleSchema }).nullable(),
+  }),
+  initialState: { user: null, isAdmin: false, pendingSignUp: null },
+});
+
+interface AuthState {
+  /** Undefined until Firebase Auth has restored its session. */
+  authUserId: string | null | undefined;
+  /** True once the server has confirmed that the Auth user has no user document. */
+  isUserMissing: boolean;
+}
+
+export const useAuthStore = create<AuthState>(() => ({
+  authUserId: undefined,
+  isUserMissing: false,
+}));
