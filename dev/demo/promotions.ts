@@ -1,0 +1,8 @@
+import type { ServerContext } from '@/functions/src/core/context';
+
+import type { DemoCafe } from './cafes';
+
+export async function loadDemoPromotions(
+  _context: ServerContext,
+  _cafes: DemoCafe[],
+): Promise<void> {}
