@@ -1,1 +1,28 @@
-export const kitTexts = {};
+export const kitTexts = {
+  kit: {
+    loading: 'Loading',
+    loadFailed: 'That did not load',
+    offline: 'You are offline',
+    noConnection: 'No connection',
+    loadsWhenOnline: 'This loads by itself as soon as you are back online.',
+    increase: 'More: {{label}}',
+    decrease: 'Fewer: {{label}}',
+    step: 'Step {{step}} of {{stepCount}}: {{label}}',
+    showInput: 'Show input',
+    hideInput: 'Hide input',
+    discardTitle: 'Discard your changes?',
+    discardMessage: 'What you entered here has not been saved.',
+    discard: 'Discard',
+    keepEditing: 'Keep editing',
+    open: 'Open',
+  },
+  orderSummary: {
+    subtotal: 'Subtotal',
+    discount: 'Discount',
+    percentDiscount: 'Discount {{value}}%',
+    total: 'Total',
+    paidWithCredit: 'Paid with credit',
+    paidWithPayPal: 'Paid with PayPal',
+    refunded: 'Refunded',
+  },
+};

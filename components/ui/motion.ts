@@ -1,0 +1,21 @@
+import { AccessibilityInfo, Platform } from 'react-native';
+
+/** react-native-web has no native animation driver. */
+export const USE_NATIVE_DRIVER = Platform.OS !== 'web';
+
+let isReduced = false;
+
+function setReduced(value: boolean): void {
+  isReduced = value;
+}
+
+/** Tracks the system's "reduce motion" setting. Returns a function that stops tracking. */
+export function trackReducedMotion(): () => void {
+  void AccessibilityInfo.isReduceMotionEnabled().then(setReduced);
+  const subscription = AccessibilityInfo.addEventListener('reduceMotionChanged', setReduced);
+  return () => subscription.remove();
+}
+
+export function isMotionReduced(): boolean {
+  return isReduced;
+}

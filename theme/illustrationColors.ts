@@ -1,0 +1,16 @@
+export const drinkColors = {
+  glass: '#E3D5C8',
+  glassFill: 'rgba(255, 255, 255, 0.1)',
+  shine: 'rgba(255, 255, 255, 0.35)',
+  espresso: '#5A2C12',
+  coffee: '#6E3A18',
+  crema: '#B9793C',
+  milkCoffee: '#CFA070',
+  milk: '#E9D0A9',
+  foam: '#FFF8EC',
+  chocolate: '#4A2416',
+  cocoa: '#8A5436',
+  chai: '#D39A5C',
+  matcha: '#8DB255',
+  tea: '#C2601C',
+} as const;
