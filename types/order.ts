@@ -74,6 +74,13 @@ const refundSchema = z.object({
   /** `owed` until PayPal confirms. */
   state: z.enum(['owed', 'completed']),
   failureCount: z.number(),
+  /** PayPal's issue code or the transport error of the latest failure. */
+  lastError: z.string().nullable(),
+  /** Part of the idempotency key. It advances only after PayPal definitely refused a request. */
+  requestIndex: z.number(),
+  /** Set while PayPal reports the refund as PENDING. */
+  pendingRefundId: z.string().nullable(),
+  nextAttemptAt: z.number(),
   requestedAt: z.number(),
   completedAt: z.number().nullable(),
 });
@@ -98,6 +105,8 @@ export const orderSchema = z.object({
   pickupCode: z.string().nullable(),
   /** The random part of the QR code. */
   pickupSecret: z.string(),
+  /** The order's document in `slotHolds`; null if the café has no slot capacity. */
+  slotHoldId: z.string().nullable(),
   lines: z.array(orderLineSchema),
   note: z.string(),
   subtotalCents: z.number(),
@@ -111,9 +120,13 @@ export const orderSchema = z.object({
   promotion: appliedPromotionSchema.nullable(),
   paymentState: paymentStateSchema,
   paypalOrderId: z.string().nullable(),
+  approvalUrl: z.string().nullable(),
+  /** Set before each capture request; cleared once no request can still take effect. */
+  captureRequestedAt: z.number().nullable(),
   /** PayPal's capture id. */
   paymentRef: z.string().nullable(),
   cancelReason: cancelReasonSchema.nullable(),
+  /** Set on a refunded order, and on a cancelled one whose capture completed too late. */
   refund: refundSchema.nullable(),
   reviewStars: z.number().nullable(),
   /** When the scheduled job next processes this order; null if nothing is outstanding. */

@@ -1,5 +1,6 @@
 import { getBerlinDate, MINUTE_MS } from '@/lib/berlinTime';
 import { createOrderLine } from '@/lib/orderLines';
+import { createOwedRefund } from '@/lib/orderStates';
 import { calculateTotals } from '@/lib/pricing';
 import { createStarterMenu } from '@/lib/starterMenu/createStarterMenu';
 import type { Cafe, OpeningHours } from '@/types/cafe';
@@ -140,6 +141,7 @@ export function buildOrder(overrides: Partial<Order> = {}, cafe: Cafe = buildCaf
     pickupDate: getBerlinDate(pickupAt),
     pickupCode: wasPaid ? '0472' : null,
     pickupSecret: '7c1d0f5e-3b52-4c0a-9d53-0e6a8b2f4a11',
+    slotHoldId: null,
     lines,
     note: '',
     ...totals,
@@ -149,15 +151,14 @@ export function buildOrder(overrides: Partial<Order> = {}, cafe: Cafe = buildCaf
     promotion,
     paymentState: wasPaid ? 'captured' : unpaidState,
     paypalOrderId: null,
+    approvalUrl: null,
+    captureRequestedAt: null,
     paymentRef: wasPaid ? '8TK41270RB553104M' : null,
     cancelReason: status === 'cancelled' ? 'payment_declined' : null,
     refund: refundedAt
       ? {
-          reason: 'sold_out',
-          message: '',
+          ...createOwedRefund({ reason: 'sold_out', message: '' }, refundedAt),
           state: 'completed',
-          failureCount: 0,
-          requestedAt: refundedAt,
           completedAt: refundedAt,
         }
       : null,
