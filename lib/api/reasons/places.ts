@@ -1,1 +1,6 @@
-export type PlaceErrorReason = never;
+export type PlaceErrorReason =
+  | 'place_query_too_long'
+  | 'city_unknown'
+  | 'city_ambiguous'
+  | 'postcode_unknown'
+  | 'postcode_city_mismatch';
