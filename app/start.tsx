@@ -2,6 +2,8 @@
 import 'intl-pluralrules';
 
 import { registerRootComponent } from 'expo';
+import { preventAutoHideAsync } from 'expo-splash-screen';
+import { maybeCompleteAuthSession } from 'expo-web-browser';
 
 import { type FirebaseClients, setFirebaseFactory } from '@/services/firebase/clients';
 import type { AppSettings } from '@/types/settings';
@@ -14,6 +16,9 @@ interface StartOptions extends AppSettings {
 
 /** Starts the app with the services and settings of an entry point. */
 export function start({ firebase, ...settings }: StartOptions): void {
+  // On web, PayPal's popup returns to this app. This call tells its opener to close it.
+  maybeCompleteAuthSession();
+  void preventAutoHideAsync();
   setFirebaseFactory(firebase);
   registerRootComponent(() => <App settings={settings} />);
 }

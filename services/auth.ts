@@ -29,8 +29,11 @@ function rethrowAuthError(error: unknown): never {
   throw new RequestError(REASONS[error.code] ?? 'unknown', { code: error.code });
 }
 
-export async function signIn({ email, password }: Credentials): Promise<void> {
-  await signInWithEmailAndPassword(getFirebase().auth, email, password).catch(rethrowAuthError);
+/** Returns the user's id. */
+export async function signIn({ email, password }: Credentials): Promise<string> {
+  const { auth } = getFirebase();
+  const { user } = await signInWithEmailAndPassword(auth, email, password).catch(rethrowAuthError);
+  return user.uid;
 }
 
 export async function createAuthUser({ email, password }: Credentials): Promise<void> {

@@ -3,8 +3,12 @@ import { onSnapshot, updateDoc } from 'firebase/firestore';
 import { collectionPaths } from '@/lib/collectionPaths';
 import type { User, UserPreferences } from '@/types/user';
 
-import { getDocument, waitForWrite } from './firebase/documents';
+import { fetchDocument, getDocument, waitForWrite } from './firebase/documents';
 import { type LiveQuery, watchDocument } from './firebase/liveQuery';
+
+export function fetchUser(userId: string): Promise<User | null> {
+  return fetchDocument(getDocument<User>(collectionPaths.users, userId));
+}
 
 export function watchUser(userId: string): LiveQuery<User | null> {
   return watchDocument(getDocument<User>(collectionPaths.users, userId));

@@ -1,7 +1,7 @@
 import { z } from 'zod/v3';
 import { create } from 'zustand';
 
-import { roleSchema, userSchema } from '@/types/user';
+import { roleSchema, type User, userSchema } from '@/types/user';
 
 import { createPersistedStore } from './persistedStore';
 
@@ -29,3 +29,9 @@ export const useAuthStore = create<AuthState>(() => ({
   authUserId: undefined,
   isUserMissing: false,
 }));
+
+/** Applies the server's answer about the user document; null means that it does not exist. */
+export function setSessionUser(user: User | null): void {
+  useAuthStore.setState({ isUserMissing: user === null });
+  useSessionStore.setState(user ? { user, pendingSignUp: null } : { user });
+}

@@ -1,6 +1,8 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
+import type { Role } from './user';
+
 export type CustomerTabParams = {
   Discover: undefined;
   /** `month` is YYYY-MM. */
@@ -29,7 +31,7 @@ export type AdminTabParams = {
 export type RootStackParams = {
   // Signed out
   SignIn: undefined;
-  SignUp: undefined;
+  SignUp: { role?: Role } | undefined;
   ForgotPassword: undefined;
   CompleteSignUp: undefined;
 

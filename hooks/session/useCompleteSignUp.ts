@@ -3,7 +3,7 @@ import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import type { SignUpProfile } from '@/lib/credentials';
 import { useLocale } from '@/locales/useLocale';
 import { callFunction } from '@/services/firebase/callFunction';
-import { useSessionStore } from '@/store/sessionStore';
+import { setSessionUser } from '@/store/sessionStore';
 
 /** The second half of a sign-up: the server creates the user document with its role. */
 export function useCompleteSignUp(): UseMutationResult<void, Error, SignUpProfile> {
@@ -11,7 +11,7 @@ export function useCompleteSignUp(): UseMutationResult<void, Error, SignUpProfil
   return useMutation({
     mutationFn: async (profile) => {
       const { user } = await callFunction('completeSignUp', { ...profile, language });
-      useSessionStore.setState({ user, pendingSignUp: null });
+      setSessionUser(user);
     },
   });
 }

@@ -5,8 +5,7 @@ import { fetchIsAdmin, signOutAuthUser, subscribeToAuthUserId } from '@/services
 import { watchUser } from '@/services/users';
 import { clearPersistedStores } from '@/store/persistedStore';
 import { queryClient } from '@/store/queryClient';
-import { useAuthStore, useSessionStore } from '@/store/sessionStore';
-import type { User } from '@/types/user';
+import { setSessionUser, useAuthStore, useSessionStore } from '@/store/sessionStore';
 
 function applyAuthUserId(authUserId: string | null): void {
   const previousUserId = useAuthStore.getState().authUserId ?? useSessionStore.getState().user?.id;
@@ -17,11 +16,6 @@ function applyAuthUserId(authUserId: string | null): void {
   useAuthStore.setState({ authUserId, isUserMissing: false });
 }
 
-function applyUser(user: User | null): void {
-  useAuthStore.setState({ isUserMissing: user === null });
-  useSessionStore.setState(user ? { user, pendingSignUp: null } : { user });
-}
-
 /** Keeps the session stores in step with Firebase Auth and the user document. */
 export function useSessionSync(): void {
   const authUserId = useAuthStore((state) => state.authUserId);
@@ -30,7 +24,7 @@ export function useSessionSync(): void {
 
   useEffect(() => {
     if (!authUserId) return undefined;
-    return watchUser(authUserId).subscribe(applyUser, (error) => {
+    return watchUser(authUserId).subscribe(setSessionUser, (error) => {
       if (error.reason === 'unauthenticated') void signOutAuthUser();
     });
   }, [authUserId]);

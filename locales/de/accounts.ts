@@ -17,7 +17,6 @@ export const accountTexts: typeof englishTexts = {
     signOut: 'Abmelden',
     forgotPassword: 'Passwort vergessen?',
     toSignUp: 'Neu hier? Konto erstellen',
-    toSignIn: 'Ich habe schon ein Konto',
     role: 'Art des Kontos',
     roles: { customer: 'Ich bestelle', operator: 'Ich habe ein Café' },
     completeTitle: 'Fast geschafft',

@@ -15,7 +15,6 @@ export const accountTexts = {
     signOut: 'Sign out',
     forgotPassword: 'Forgot password?',
     toSignUp: 'New here? Create an account',
-    toSignIn: 'I already have an account',
     role: 'Account type',
     roles: { customer: 'I order coffee', operator: 'I run a café' },
     completeTitle: 'Almost there',

@@ -1,0 +1,7 @@
+import type { ReactNode } from 'react';
+
+import { Screen } from '@/components/ui/Screen';
+
+export function JoinInvitationScreen(): ReactNode {
+  return <Screen title="JoinInvitation">{null}</Screen>;
+}

@@ -1,0 +1,12 @@
+/** Downloads the file. */
+export async function shareTextFile(
+  fileName: string,
+  content: string,
+  mimeType: string,
+): Promise<void> {
+  const link = document.createElement('a');
+  link.href = URL.createObjectURL(new Blob([content], { type: mimeType }));
+  link.download = fileName;
+  link.click();
+  URL.revokeObjectURL(link.href);
+}
