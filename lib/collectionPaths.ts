@@ -17,6 +17,7 @@ export const collectionPaths = {
   settlements: (cafeId: string): string => `cafes/${cafeId}/settlements`,
   pickupCodes: (cafeId: string): string => `cafes/${cafeId}/pickupCodes`,
   slotHolds: (cafeId: string): string => `cafes/${cafeId}/slotHolds`,
+  cafeClosures: 'cafeClosures',
   tiles: 'tiles',
   cafeIndex: 'cafeIndex',
 

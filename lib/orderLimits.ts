@@ -4,3 +4,5 @@ export const MAX_ORDER_TOTAL_CENTS = 50_000;
 export const MAX_ORDER_NOTE_LENGTH = 140;
 export const MAX_UNPAID_ORDERS = 3;
 export const PAYMENT_TIMEOUT_MINUTES = 15;
+export const MAX_WRONG_PROMO_CODES_PER_MINUTE = 10;
+export const MAX_WRONG_PICKUP_CODES_PER_MINUTE = 20;

@@ -17,8 +17,13 @@ export function isInDateRange(range: Pick<Promotion, 'startsAt' | 'endsAt'>, now
   return range.startsAt <= today && today <= range.endsAt;
 }
 
+export interface BudgetLimit {
+  /** Set if the promotion has a budget: it does not apply to an order that would save more. */
+  maxDiscountCents?: number;
+}
+
 /** Returns the discount that saves the most on `subtotalCents`; the first one wins a tie. */
-export function selectBestDiscount<Candidate extends Discount>(
+export function selectBestDiscount<Candidate extends Discount & BudgetLimit>(
   candidates: readonly Candidate[],
   subtotalCents: number,
 ): Candidate | null {
@@ -26,7 +31,7 @@ export function selectBestDiscount<Candidate extends Discount>(
   let bestCents = 0;
   for (const candidate of candidates) {
     const candidateCents = discountCents(subtotalCents, candidate);
-    if (candidateCents > bestCents) {
+    if (candidateCents > bestCents && candidateCents <= (candidate.maxDiscountCents ?? Infinity)) {
       best = candidate;
       bestCents = candidateCents;
     }

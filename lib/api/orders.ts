@@ -6,6 +6,7 @@ import { type Order, rejectReasonSchema, type Ticket } from '@/types/order';
 import type { AppliedPromotion } from '@/types/promotion';
 
 import { MAX_LINE_QUANTITY, MAX_ORDER_LINES, MAX_ORDER_NOTE_LENGTH } from '../orderLimits';
+import type { BudgetLimit } from '../promotions';
 import { createTextSchema, documentIdSchema, instantSchema, withReason } from './fields';
 
 const lineSelectionSchema = z.object({
@@ -72,7 +73,7 @@ export const orderRequests = {
 
 export interface CheckoutQuote {
   /** Promotions without a code that this customer can use now; the best one applies. */
-  automaticPromotions: AppliedPromotion[];
+  automaticPromotions: (AppliedPromotion & BudgetLimit)[];
   /** The promotion of the request's `promoCode`. It replaces the automatic one. */
   codePromotion: AppliedPromotion | null;
   fullSlots: number[];

@@ -17,7 +17,9 @@ export type OrderErrorReason =
   | 'slot_invalid'
   | 'slot_full'
   | 'payment_unavailable'
+  | 'payment_in_progress'
   | 'order_state_changed'
   | 'pickup_code_unknown'
   | 'pickup_code_used'
+  | 'pickup_code_expired'
   | 'pickup_code_void';
