@@ -1,5 +1,6 @@
 import { getUsers } from '@/functions/src/core/collections';
 import type { ServerContext } from '@/functions/src/core/context';
+import { rebuildTiles } from '@/functions/src/tiles/rebuildTiles';
 import { DAY_MS } from '@/lib/berlinTime';
 import { collectionPaths } from '@/lib/collectionPaths';
 import { buildUser } from '@/test/support/builders';
@@ -46,6 +47,7 @@ export async function loadDemoData(
   await loadDemoHistory(context, cafes);
   await loadDemoBoard(context, cafes);
 
-  log('Demo data: referrals');
+  log('Demo data: map tiles and referrals');
+  await rebuildTiles(context.db);
   await loadDemoReferrals(context, cafes);
 }
