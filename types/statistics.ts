@@ -22,3 +22,27 @@ export type DailyTotals = {
   /** Order counts by Berlin pickup hour, "0" to "23". */
   hours: Record<string, number>;
 };
+
+/** What a café earned in one Berlin month: revenue plus the discounts that the platform funds. */
+export type MonthlyEarnings = { month: string; orderCount: number; earnedCents: number };
+
+/** A change to the earnings of `month` after it was settled. A refund makes it negative. */
+export interface Correction {
+  month: string;
+  cents: number;
+}
+
+export interface Settlement {
+  settledAt: number;
+  /** The month's `earnedCents` at `settledAt`. */
+  earnedCents: number;
+  /** Corrections of earlier months that were paid with this month. */
+  corrections: Correction[];
+}
+
+/** The document `cafes/{cafeId}/settlements/{month}`. The optional fields are set on settling. */
+export interface MonthlyBalance extends MonthlyEarnings {
+  settlement?: Settlement;
+  /** The part of `earnedCents` that this month's settlement and later corrections have covered. */
+  settledCents?: number;
+}

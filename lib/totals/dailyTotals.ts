@@ -1,5 +1,5 @@
 import type { Order, OrderLine } from '@/types/order';
-import type { DailyTotals } from '@/types/statistics';
+import type { DailyTotals, MonthlyEarnings } from '@/types/statistics';
 
 import { getBerlinMinutes } from '../berlinTime';
 import { getLineTotalCents } from '../pricing';
@@ -27,5 +27,19 @@ export function getDailyContribution(order: Order): DailyTotals | null {
     platformDiscountCents: isPlatformFunded ? order.discountCents : 0,
     items: order.lines.map(getItemSales).reduce(addCounters, {}),
     hours: { [Math.floor(getBerlinMinutes(order.pickupAt) / 60)]: 1 },
+  };
+}
+
+/** Returns what the platform owes the café for `totals`. */
+export function getEarnedCents(totals: DailyTotals): number {
+  return totals.revenueCents + totals.platformDiscountCents;
+}
+
+/** Returns what `totals` adds to the café's monthly statement. */
+export function getEarningsContribution(totals: DailyTotals): MonthlyEarnings {
+  return {
+    month: totals.date.slice(0, 7),
+    orderCount: totals.orderCount,
+    earnedCents: getEarnedCents(totals),
   };
 }
