@@ -65,7 +65,7 @@ export type RootStackParams = {
   MenuPreview: undefined;
   /** Without `promotionId` it creates a promotion. */
   PromotionEditor: { scope: 'cafe' | 'app'; promotionId?: string };
-  CafeStatement: { cafeId: string };
+  CafeStatement: { cafeId: string; month?: string };
 
   // Admin
   AdminTabs: NavigatorScreenParams<AdminTabParams> | undefined;
