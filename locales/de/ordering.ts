@@ -1,3 +1,70 @@
+import { MAX_LINE_QUANTITY, MAX_ORDER_LINES } from '@/lib/orderLimits';
+
 import type { orderingTexts as englishTexts } from '../en/ordering';
 
-export const orderingTexts: typeof englishTexts = {};
+export const orderingTexts: typeof englishTexts = {
+  cafeDetail: {
+    reviewCount_one: '{{count}} Bewertung',
+    reviewCount_other: '{{count}} Bewertungen',
+    unrated: 'Neu',
+    noReviews: 'Unbewertet',
+    openToday: 'Heute offen',
+    hoursToday: 'Heute',
+    closed: 'Geschlossen',
+    closedShort: 'Ruhetag',
+    minutes: '{{minutes}} Min.',
+    preparation: 'Zubereitung',
+    openingHours: 'Öffnungszeiten',
+    publicHoliday: 'Feiertag',
+    specialHours: 'Sonderzeiten',
+    opensTomorrow: 'Öffnet morgen wieder um {{opensAt, time}}.',
+    opensOn: 'Öffnet wieder am {{day}} um {{opensAt, time}}.',
+    orderAhead: 'Gerade geschlossen. Bestell schon für {{pickupAt, time}} oder später.',
+    busy: 'Gerade ist viel los. Die nächste Abholung ist um {{pickupAt, time}}.',
+    offer: {
+      percent: '{{value}}\u00a0% Rabatt',
+      fixed: '{{value, eurosShort}} Rabatt',
+      automatic: 'automatisch, bis {{lastDay}}',
+      withCode: 'mit Code, bis {{lastDay}}',
+    },
+    savedMenu: 'Das ist die Karte von deinem letzten Besuch.',
+    emptyMenuTitle: 'Noch keine Karte',
+    emptyMenuMessage: 'Dieses Café richtet sich gerade ein. Schau bald wieder vorbei.',
+    notFoundTitle: 'Café nicht gefunden',
+    findCafe: 'Café finden',
+    addFavourite: 'Zu Favoriten hinzufügen',
+    removeFavourite: 'Aus Favoriten entfernen',
+  },
+  itemOptions: {
+    add: 'Hinzufügen',
+    quantity: 'Anzahl',
+    soldOut: 'Ausverkauft',
+    includesVat: 'inkl. MwSt.',
+    optional: 'Optional',
+    chooseExactly: 'Wähle {{min}}',
+    chooseRange: 'Wähle {{min}} bis {{max}}',
+    chooseUpTo: 'Bis zu {{max}}',
+    chooseGroup: 'Triff deine Wahl bei „{{groupLabel}}“.',
+    allergens: 'Allergene: {{names}}',
+    noAllergens: 'Laut Café ohne die 14 Hauptallergene.',
+    notDeclared: 'Für {{names}} fehlt die Angabe zu Allergenen. Bitte frag im Café nach.',
+  },
+  cart: {
+    view_one: 'Warenkorb · {{count}} Artikel',
+    view_other: 'Warenkorb · {{count}} Artikel',
+    viewAtCafe: 'Warenkorb · {{cafeName}}',
+    replaceTitle: 'Neuen Warenkorb beginnen?',
+    replaceMessage: 'In deinem Warenkorb liegen Artikel von {{cafeName}}. Ein neuer ersetzt sie.',
+    replace: 'Neu beginnen',
+    keep: 'Warenkorb behalten',
+    limits: {
+      quantity: `Derselbe Artikel passt höchstens ${MAX_LINE_QUANTITY}-mal in den Warenkorb.`,
+      lineCount: `In den Warenkorb passen höchstens ${MAX_ORDER_LINES} verschiedene Artikel.`,
+    },
+  },
+  pickup: {
+    statusAtCafe: '{{status}} bei {{cafeName}}',
+    pickupAt: 'Abholung {{pickupAt, time}}',
+    codeLabel: 'Abholcode {{digits}}',
+  },
+};
