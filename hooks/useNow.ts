@@ -10,13 +10,14 @@ export function useNow(intervalMs = 15_000): number {
 
   useEffect(() => {
     const updateTime = (): void => setDeviceTime(Date.now());
-    const timer = setInterval(updateTime, intervalMs);
+    // Ticking just after each interval boundary removes a pickup slot as soon as it has passed.
+    const timer = setTimeout(updateTime, intervalMs - ((Date.now() + offsetMs) % intervalMs) + 1);
     const subscription = AppState.addEventListener('change', updateTime);
     return () => {
-      clearInterval(timer);
+      clearTimeout(timer);
       subscription.remove();
     };
-  }, [intervalMs]);
+  }, [deviceTime, intervalMs, offsetMs]);
 
   return deviceTime + offsetMs;
 }

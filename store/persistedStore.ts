@@ -18,13 +18,15 @@ interface PersistedStoreOptions<State> {
 const storedValues = new Map<string, string | null>();
 const resetCallbacks = new Set<() => void>();
 const rehydrateCallbacks = new Set<() => unknown>();
+let lastWrite = Promise.resolve();
 
 const storage: StateStorage = {
   getItem: (key) => storedValues.get(key) ?? null,
   setItem: async (key, value) => {
     if (storedValues.get(key) === value) return;
     storedValues.set(key, value);
-    await AsyncStorage.setItem(key, value);
+    lastWrite = AsyncStorage.setItem(key, value);
+    await lastWrite;
   },
   removeItem: async (key) => {
     storedValues.delete(key);
@@ -37,6 +39,11 @@ export async function loadPersistedStores(): Promise<void> {
   const keys = (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(KEY_PREFIX));
   for (const [key, value] of await AsyncStorage.multiGet(keys)) storedValues.set(key, value);
   for (const rehydrate of rehydrateCallbacks) rehydrate();
+}
+
+/** Resolves when every change so far is on disk. AsyncStorage runs its writes in order. */
+export function waitForPersistedWrites(): Promise<void> {
+  return lastWrite;
 }
 
 /** Resets every store and deletes its stored value, also for stores that are not loaded. */
