@@ -1,0 +1,51 @@
+import { writeFileSync } from 'node:fs';
+import path from 'node:path';
+
+import * as esbuild from 'esbuild';
+
+import functionsPackage from '@/functions/package.json';
+import type { ServerContext } from '@/functions/src/core/context';
+import { getFunctionsBuildOptions } from '@/scripts/functionsBundle';
+import { connectAdminClients } from '@/test/emulator/adminClients';
+import { requestJson } from '@/test/emulator/emulatorApi';
+import { FUNCTIONS_SOURCE, startEmulators } from '@/test/emulator/emulators';
+import { getRunPath, getStack } from '@/test/emulator/environment';
+import { PROJECT_ID, type Stack } from '@/test/emulator/stack';
+
+import { createDevAdapters } from './functions/adapters';
+import { resetStackTime } from './standIns/clock';
+import { startStandInHost } from './standIns/host';
+
+async function bundleFunctions(): Promise<esbuild.BuildContext> {
+  const bundler = await esbuild.context(
+    getFunctionsBuildOptions(
+      path.join(__dirname, 'functions/index.ts'),
+      getRunPath(FUNCTIONS_SOURCE, 'index.js'),
+    ),
+  );
+  await bundler.rebuild();
+  writeFileSync(
+    getRunPath(FUNCTIONS_SOURCE, 'package.json'),
+    JSON.stringify({ ...functionsPackage, main: 'index.js' }),
+  );
+  return bundler;
+}
+
+/** Starts the three emulators and the stand-ins. Returns the functions' bundler. */
+export async function startBackend(stack: Stack): Promise<esbuild.BuildContext> {
+  resetStackTime();
+  const bundler = await bundleFunctions();
+  await startStandInHost(stack, connectAdminClients(PROJECT_ID).db);
+  await startEmulators(stack, { withFunctions: true });
+  return bundler;
+}
+
+/** Returns a context like the emulated functions' own, for running handlers in this process. */
+export function connectToBackend(): ServerContext {
+  const { db, auth } = connectAdminClients(PROJECT_ID);
+  return { ...createDevAdapters(), db, auth };
+}
+
+export async function triggerScheduledJobs(): Promise<void> {
+  await requestJson('POST', `${getStack().functionsUrl}/runScheduledJobs`, {});
+}

@@ -1,0 +1,9 @@
+const path = require('node:path');
+
+const { createMetroConfig } = require('../scripts/createMetroConfig');
+
+const config = createMetroConfig(__dirname);
+config.watchFolders = [path.dirname(__dirname)];
+config.resolver.blockList = [...config.resolver.blockList, /[\\/]\.run[\\/]/];
+
+module.exports = config;
