@@ -1,11 +1,19 @@
-export type CafeSpending = { name: string; orderCount: number; spentCents: number };
+import { z } from 'zod/v3';
+
+const cafeSpendingSchema = z.object({
+  name: z.string(),
+  orderCount: z.number(),
+  spentCents: z.number(),
+});
+export type CafeSpending = z.infer<typeof cafeSpendingSchema>;
 
 /** A customer's collected orders in one Berlin month. The document id is `month` (YYYY-MM). */
-export type MonthlyTotals = {
-  month: string;
-  orderCount: number;
-  spentCents: number;
-  savedCents: number;
+export const monthlyTotalsSchema = z.object({
+  month: z.string(),
+  orderCount: z.number(),
+  spentCents: z.number(),
+  savedCents: z.number(),
   /** By café id. */
-  cafes: Record<string, CafeSpending>;
-};
+  cafes: z.record(cafeSpendingSchema),
+});
+export type MonthlyTotals = z.infer<typeof monthlyTotalsSchema>;

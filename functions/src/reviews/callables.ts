@@ -1,5 +1,13 @@
-import type { reviewRequests } from '@/lib/api/reviews';
+import { reviewRequests } from '@/lib/api/reviews';
 
-import type { Callables } from '../core/callable';
+import { requireCustomer } from '../core/authorization';
+import { type Callables, defineCallable } from '../core/callable';
+import { submitReview } from './submitReview';
 
-export const reviewCallables: Callables<keyof typeof reviewRequests> = {};
+export const reviewCallables: Callables<keyof typeof reviewRequests> = {
+  submitReview: defineCallable({
+    schema: reviewRequests.submitReview,
+    authorize: requireCustomer,
+    handle: submitReview,
+  }),
+};

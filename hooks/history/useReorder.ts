@@ -1,0 +1,77 @@
+import { useNavigation } from '@react-navigation/native';
+import { useMutation } from '@tanstack/react-query';
+
+import { RequestError } from '@/lib/api/requestError';
+import { getBerlinDate } from '@/lib/berlinTime';
+import { isCafeListed } from '@/lib/cafeStatus';
+import { planReorder } from '@/lib/history/planReorder';
+import { needsConfirmation, type ReorderProposal } from '@/lib/history/reorderProposal';
+import { areLinesEqual } from '@/lib/ordering/cartLines';
+import { fetchCafe } from '@/services/cafes';
+import { fetchOrderedItems } from '@/services/history/orderedItems';
+import { replaceCart, useCartStore } from '@/store/cartStore';
+import { getNow } from '@/store/clockStore';
+import type { Order } from '@/types/order';
+
+export interface Reorder {
+  start: (order: Order) => void;
+  /** The order whose menu items are being loaded. */
+  pendingOrderId: string | null;
+  /** The props of `ReorderDialog`. */
+  dialog: {
+    proposal: ReorderProposal | null;
+    error: Error | null;
+    onConfirm: (proposal: ReorderProposal) => void;
+    onOpenMenu: (cafeId: string) => void;
+    onDismiss: () => void;
+  };
+}
+
+async function createProposal(order: Order): Promise<ReorderProposal> {
+  const [cafe, items] = await Promise.all([fetchCafe(order.cafeId), fetchOrderedItems(order)]);
+  if (!cafe || !isCafeListed(cafe)) throw new RequestError('cafe_not_found');
+  if (!cafe.acceptingOrders) throw new RequestError('cafe_not_accepting');
+
+  const plan = planReorder(order.lines, items, getBerlinDate(getNow()));
+  const cart = useCartStore.getState();
+  const isSameCart = cart.cafe?.id === cafe.id && areLinesEqual(cart.lines, plan.lines);
+  return { ...plan, cafe, replacedCafeName: cart.cafe && !isSameCart ? cart.cafe.name : null };
+}
+
+/** Fills the cart from a past order and opens checkout, at once if there is nothing to confirm. */
+export function useReorder(): Reorder {
+  const navigation = useNavigation();
+  const { mutate, reset, data, error, isPending, variables } = useMutation({
+    mutationFn: createProposal,
+  });
+
+  const openCheckout = ({ cafe, lines }: ReorderProposal): void => {
+    reset();
+    replaceCart(cafe, lines);
+    navigation.navigate('Checkout');
+  };
+
+  const openMenu = (cafeId: string): void => {
+    reset();
+    navigation.navigate('CafeDetail', { cafeId });
+  };
+
+  const start = (order: Order): void =>
+    mutate(order, {
+      onSuccess: (proposal) => {
+        if (!needsConfirmation(proposal)) openCheckout(proposal);
+      },
+    });
+
+  return {
+    start,
+    pendingOrderId: isPending ? variables.id : null,
+    dialog: {
+      proposal: data && needsConfirmation(data) ? data : null,
+      error,
+      onConfirm: openCheckout,
+      onOpenMenu: openMenu,
+      onDismiss: reset,
+    },
+  };
+}

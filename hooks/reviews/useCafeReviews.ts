@@ -1,0 +1,23 @@
+import { watchCafe } from '@/services/cafes';
+import { fetchReviewPage } from '@/services/reviews';
+import type { Cafe } from '@/types/cafe';
+import type { PublicReview } from '@/types/review';
+
+import { useLiveQuery } from '../useLiveQuery';
+import { type PagedResult, usePagedQuery } from '../usePagedQuery';
+
+const REVIEW_PAGE_SIZE = 20;
+
+interface CafeReviews {
+  /** Undefined while loading; null if the café does not exist. */
+  cafe: Cafe | null | undefined;
+  reviews: PagedResult<PublicReview>;
+}
+
+export function useCafeReviews(cafeId: string): CafeReviews {
+  const { data: cafe } = useLiveQuery(watchCafe(cafeId));
+  const reviews = usePagedQuery(['cafeReviews', cafeId], (cursor) =>
+    fetchReviewPage(cafeId, REVIEW_PAGE_SIZE, cursor),
+  );
+  return { cafe, reviews };
+}
