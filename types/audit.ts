@@ -1,6 +1,7 @@
 export type AuditAction =
   | 'lead_contacted'
   | 'lead_joined'
+  | 'lead_linked'
   | 'lead_rejected'
   | 'lead_reopened'
   | 'reward_changed'
