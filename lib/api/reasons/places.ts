@@ -3,4 +3,5 @@ export type PlaceErrorReason =
   | 'city_unknown'
   | 'city_ambiguous'
   | 'postcode_unknown'
-  | 'postcode_city_mismatch';
+  | 'postcode_city_mismatch'
+  | 'too_many_favourites';

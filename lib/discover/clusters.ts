@@ -1,0 +1,103 @@
+import Supercluster from 'supercluster';
+
+import type { Coordinates } from '@/types/geo';
+import type { Camera, Focus, Viewport } from '@/types/map';
+import type { CafeCard, CafeCount } from '@/types/tile';
+
+import { fitCamera, getPositionAt, MAX_ZOOM, MIN_ZOOM } from './camera';
+
+/** One café with its card, or a count from the overview for a tile that is not loaded. */
+type MapPoint = CafeCount & { card?: CafeCard };
+
+/** `city` is that of the cluster's largest part. */
+type ClusterTotals = Pick<CafeCount, 'city' | 'count'> & { largestPartCount: number };
+
+export type ClusterIndex = Supercluster<MapPoint, ClusterTotals>;
+
+export interface Cluster extends MapPoint {
+  /** Equal for equal content, so that the map keeps a pin while the index is rebuilt. */
+  id: string;
+  /** Supercluster's id; undefined for a single point. */
+  clusterId?: number;
+}
+
+export type ClusterAction =
+  { type: 'openCafes'; cards: CafeCard[] } | { type: 'zoomIn'; focus: Focus };
+
+const CLUSTER_RADIUS_POINTS = 46;
+
+/** If a count's positions fit at this zoom, the tiles around their centre cover them. */
+const SINGLE_CITY_ZOOM = 10;
+
+export function createClusterIndex(
+  cards: readonly CafeCard[],
+  counts: readonly CafeCount[],
+): ClusterIndex {
+  const cardPoints = cards.map((card) => ({
+    lat: card.lat,
+    lng: card.lng,
+    city: card.city,
+    count: 1,
+    card,
+  }));
+  const index: ClusterIndex = new Supercluster({
+    minZoom: MIN_ZOOM,
+    maxZoom: MAX_ZOOM,
+    radius: CLUSTER_RADIUS_POINTS,
+    extent: 256,
+    map: ({ city, count }) => ({ city, count, largestPartCount: count }),
+    reduce: (totals, part) => {
+      totals.count += part.count;
+      if (part.largestPartCount <= totals.largestPartCount) return;
+      totals.city = part.city;
+      totals.largestPartCount = part.largestPartCount;
+    },
+  });
+  return index.load(
+    [...cardPoints, ...counts].map((point) => ({
+      type: 'Feature',
+      geometry: { type: 'Point', coordinates: [point.lng, point.lat] },
+      properties: point,
+    })),
+  );
+}
+
+/** Includes half a viewport on each side, so that pins are in place when the map is dragged. */
+export function getClusters(index: ClusterIndex, camera: Camera, viewport: Viewport): Cluster[] {
+  const southWest = getPositionAt({ x: -viewport.width, y: viewport.height }, camera);
+  const northEast = getPositionAt({ x: viewport.width, y: -viewport.height }, camera);
+  return index
+    .getClusters([southWest.lng, southWest.lat, northEast.lng, northEast.lat], camera.zoom)
+    .map(({ properties, geometry }): Cluster => {
+      const [lng = 0, lat = 0] = geometry.coordinates;
+      const { city, count } = properties;
+      const id = `${count}@${lat.toFixed(5)},${lng.toFixed(5)}`;
+      return 'cluster_id' in properties
+        ? { id, lat, lng, city, count, clusterId: properties.cluster_id }
+        : { ...properties, id: properties.card?.id ?? id };
+    });
+}
+
+function zoomInOn({ lat, lng }: Coordinates, zoom: number | null): ClusterAction {
+  return { type: 'zoomIn', focus: { kind: 'map', lat, lng, zoom } };
+}
+
+/** A press opens cafés that no zoom can separate, and zooms in on all others. */
+export function getClusterAction(
+  index: ClusterIndex,
+  cluster: Cluster,
+  viewport: Viewport,
+): ClusterAction {
+  if (cluster.card) return { type: 'openCafes', cards: [cluster.card] };
+  if (cluster.clusterId === undefined) return zoomInOn(cluster, null);
+
+  const points = index.getLeaves(cluster.clusterId, Infinity).map(({ properties }) => properties);
+  const cards = points.flatMap(({ card }) => card ?? []);
+  const camera = fitCamera(points, viewport);
+  const hasUnloadedTiles = cards.length < points.length;
+  if (hasUnloadedTiles && camera.zoom >= SINGLE_CITY_ZOOM) return zoomInOn(camera, null);
+
+  const expansionZoom = index.getClusterExpansionZoom(cluster.clusterId);
+  if (expansionZoom > MAX_ZOOM) return { type: 'openCafes', cards };
+  return zoomInOn(camera, Math.max(camera.zoom, expansionZoom));
+}
