@@ -8,9 +8,6 @@ export type LocationPermission = 'granted' | 'undetermined' | 'denied';
 const POSITION_TIMEOUT_MS = 8000;
 const MAX_LAST_POSITION_AGE_MS = 10 * MINUTE_MS;
 
-// `maximumAge` is passed through to the browser, which would otherwise reuse any old position.
-const POSITION_OPTIONS = { accuracy: Location.Accuracy.Balanced, maximumAge: 0 };
-
 function toCoordinates({ coords }: Location.LocationObject): Coordinates {
   return { lat: coords.latitude, lng: coords.longitude };
 }
@@ -33,13 +30,17 @@ export async function getRecentPosition(): Promise<Coordinates | null> {
 }
 
 /** Rejects if location services are off, or after a timeout: the native call can hang. */
-export function getCurrentPosition(): Promise<Coordinates> {
+export function getCurrentPosition(
+  accuracy: 'Balanced' | 'High' = 'Balanced',
+): Promise<Coordinates> {
+  // `maximumAge` is passed through to the browser, which would otherwise reuse any old position.
+  const options = { accuracy: Location.Accuracy[accuracy], maximumAge: 0 };
   return new Promise((resolve, reject) => {
     const timer = setTimeout(
       () => reject(new Error(`No position within timeoutMs=${POSITION_TIMEOUT_MS}`)),
       POSITION_TIMEOUT_MS,
     );
-    void Location.getCurrentPositionAsync(POSITION_OPTIONS)
+    void Location.getCurrentPositionAsync(options)
       .then((location) => resolve(toCoordinates(location)), reject)
       .finally(() => clearTimeout(timer));
   });

@@ -49,3 +49,17 @@ export type MapEvent = z.infer<typeof mapEventSchema>;
 
 /** `unavailable`: location services are switched off or did not answer in time. */
 export type LocationStatus = 'located' | 'undetermined' | 'denied' | 'unavailable';
+
+/** Where the Yandex map comes from, and how far it has loaded. */
+export interface MapSource {
+  /** The map page exists, and Yandex is contacted, only while `loading` and `ready`. */
+  status: 'needs_consent' | 'loading' | 'ready' | 'failed';
+  scriptUrl: string;
+  baseUrl: string;
+  /** Increases with each reload. */
+  attempt: number;
+  grantConsent: () => void;
+  markReady: () => void;
+  markFailed: () => void;
+  reloadMap: () => void;
+}
