@@ -2,6 +2,80 @@ import type { PromotionErrorReason } from '@/lib/api/reasons/promotions';
 
 import type { promotionTexts as englishTexts } from '../en/promotions';
 
-export const promotionTexts: typeof englishTexts = {};
+export const promotionTexts: typeof englishTexts = {
+  promotionList: {
+    title: 'Aktionen',
+    create: 'Neue Aktion',
+    emptyTitle: 'Noch keine Aktionen',
+    emptyMessage: {
+      cafe: 'Ein Rabatt hebt dein Café hervor und bringt Gäste in ruhigen Zeiten.',
+      app: 'Eine App-weite Aktion gilt in jedem Café. Den Rabatt zahlt Vorbohne.',
+    },
+    percentOff: '{{value}}\u00a0% Rabatt',
+    amountOff: '{{value, eurosShort}} Rabatt',
+    automatic: 'Ohne Code',
+    status: {
+      running: 'Läuft',
+      scheduled: 'Geplant',
+      paused: 'Ausgeschaltet',
+      exhausted: 'Budget verbraucht',
+      ended: 'Beendet',
+    },
+    useCount_zero: 'Noch nicht genutzt',
+    useCount_one: 'Einmal genutzt',
+    useCount_other: '{{count}}-mal genutzt',
+    discounted: '{{cents, euros}} gewährt',
+    budgetUsed: '{{cents, eurosShort}} von {{budgetCents, eurosShort}}',
+    edit: '{{name}} bearbeiten',
+    activeSwitch: 'Eingeschaltet: {{name}}',
+  },
+  promotionEditor: {
+    createTitle: { cafe: 'Neue Aktion', app: 'Neue App-weite Aktion' },
+    editTitle: 'Aktion bearbeiten',
+    previewLabel: { cafe: 'In deinem Café', app: 'In jedem Café' },
+    previewPlaceholder: 'Dein Rabatt',
+    example: 'Eine Bestellung über {{subtotalCents, euros}} kostet {{totalCents, euros}}.',
+    discount: 'Rabatt',
+    kind: { percent: 'Prozent', fixed: 'Fester Betrag' },
+    valueLabel: { percent: 'Rabatt in Prozent', fixed: 'Rabatt in Euro' },
+    redemption: 'So bekommen ihn Gäste',
+    automatic: 'Automatisch',
+    withCode: 'Mit Code',
+    automaticHint: 'Er gilt an der Kasse von selbst. Von mehreren gilt der beste.',
+    code: 'Code',
+    codeHint: 'Buchstaben und Ziffern. Groß oder klein ist egal.',
+    period: 'Zeitraum',
+    startsAt: 'Erster Tag',
+    endsAt: 'Letzter Tag',
+    duration_one: '1 Tag',
+    duration_other: '{{count}} Tage',
+    active: 'Eingeschaltet',
+    activeHint: 'Du kannst die Aktion jederzeit pausieren.',
+    limits: 'Grenzen',
+    maxUses: 'Nutzungen pro Person',
+    budget: 'Budget in Euro',
+    budgetHint: 'Die Aktion endet, sobald Vorbohne so viel gezahlt hat.',
+    save: 'Aktion speichern',
+    saved: 'Aktion gespeichert',
+    delete: 'Aktion löschen',
+    deleteTitle: 'Diese Aktion löschen?',
+    deleteMessage: 'Noch hat sie niemand genutzt. Das lässt sich nicht rückgängig machen.',
+    deleted: 'Aktion gelöscht',
+    notFound: 'Aktion nicht gefunden',
+  },
+};
 
-export const promotionErrors: Record<PromotionErrorReason, string> = {};
+export const promotionErrors: Record<PromotionErrorReason, string> = {
+  promotion_not_found: 'Diese Aktion gibt es nicht mehr.',
+  promotion_limit_reached:
+    'Bis zu {{maxCount}} Aktionen können gleichzeitig an sein. Schalte zuerst eine aus.',
+  promotion_already_used: 'Diese Aktion wurde schon genutzt. Du kannst sie nur ausschalten.',
+  percentage_invalid: 'Gib eine ganze Prozentzahl von 1 bis 100 ein.',
+  discount_amount_invalid: 'Gib 0,01 € bis 200 € mit höchstens zwei Nachkommastellen ein.',
+  promo_code_invalid: 'Ein Code hat 3 bis 24 Buchstaben oder Ziffern.',
+  promo_code_in_use: 'Dieser Code ist schon vergeben. Wähle einen anderen.',
+  end_before_start: 'Der letzte Tag darf nicht vor dem ersten liegen.',
+  end_in_past: 'Der letzte Tag liegt in der Vergangenheit.',
+  use_limit_invalid: 'Erlaube 1 bis 50 Nutzungen pro Person.',
+  budget_invalid: 'Gib ein Budget bis 100000 Euro ein, ohne Tausenderpunkt.',
+};
