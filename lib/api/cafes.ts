@@ -16,6 +16,7 @@ export const MAX_PREP_MINUTES = 60;
 export const MAX_SLOT_CAPACITY = 50;
 export const MAX_HOURS_EXCEPTIONS = 40;
 const MAX_CAFE_TEXT_LENGTH = 80;
+const MAX_INVITATION_LINK_LENGTH = 200;
 
 const TEXT_RULES = { maxLength: MAX_CAFE_TEXT_LENGTH, tooLong: 'cafe_text_too_long' } as const;
 
@@ -46,8 +47,11 @@ export const cafeProfileSchema = z.object({
     .nullable(),
   prepMinutes: z.number().int().min(1).max(MAX_PREP_MINUTES),
   slotCapacity: z.number().int().min(1).max(MAX_SLOT_CAPACITY).nullable(),
-  /** Empty for none. Only the request that creates the café uses it. */
-  invitationCode: createTextSchema(TEXT_RULES),
+  /** A code or a pasted link; empty for none. Only the request that creates the café uses it. */
+  invitationCode: createTextSchema({
+    maxLength: MAX_INVITATION_LINK_LENGTH,
+    tooLong: 'invitation_unknown',
+  }),
 });
 export type CafeProfile = z.infer<typeof cafeProfileSchema>;
 

@@ -12,6 +12,7 @@ import type { Actor } from '../core/authorization';
 import { getCafes, getUsers } from '../core/collections';
 import type { ServerContext } from '../core/context';
 import { geocodeAddress } from '../places/geocodeAddress';
+import { attachInvitation } from '../referrals/invitations';
 import { fetchOpenPickupTimes, readCafe } from './cafeReads';
 
 type ProfileRequest = CallableRequest<'saveCafeProfile'>;
@@ -51,6 +52,9 @@ async function createCafe(
     offers: [],
     createdAt: context.now(),
   };
+  if (request.invitationCode !== '') {
+    await attachInvitation(context.db, transaction, request.invitationCode, cafe.id);
+  }
   transaction.create(reference, cafe);
   transaction.update(getUsers(context.db).doc(ownerId), { cafeId: cafe.id });
   return cafe;
