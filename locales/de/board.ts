@@ -16,8 +16,7 @@ export const boardTexts: typeof englishTexts = {
     checkMenu: 'Heutige Karte prüfen',
     accepting: 'Annahme aktiv',
     notAccepting: 'Annahme aus',
-    stoppedMessage: 'Gerade kann niemand bestellen',
-    resume: 'Wieder annehmen',
+    resume: 'Einschalten',
     suspended: 'Vorbohne hat dein Café gesperrt',
     suspendedDetail:
       'Gäste können es weder finden noch dort bestellen. Bitte schreib an {{email}}.',
@@ -26,6 +25,8 @@ export const boardTexts: typeof englishTexts = {
     newOrders_one: '{{count}} neue Bestellung',
     newOrders_other: '{{count}} neue Bestellungen',
     markSeen: 'Gesehen',
+    notUpdating: 'Die Bestellungen werden nicht mehr aktualisiert',
+    lateCount: '{{lateCount}} zu spät',
   },
   ticket: {
     label: '{{customerName}}, {{pickupAt, time}}',
@@ -43,7 +44,8 @@ export const boardTexts: typeof englishTexts = {
     readySince: 'Fertig seit {{time, time}}',
     actions: { paid: 'Starten', preparing: 'Fertig', ready: 'Ausgeben' },
     details: 'Details',
-    note: 'Hinweis: {{note}}',
+    total: '{{totalCents, euros}}',
+    note: '„{{note}}“',
   },
   handOver: {
     title: 'Ausgeben',

@@ -13,8 +13,7 @@ export const boardTexts = {
     checkMenu: 'Check today’s menu',
     accepting: 'Accepting orders',
     notAccepting: 'Orders stopped',
-    stoppedMessage: 'Customers cannot order right now',
-    resume: 'Accept orders again',
+    resume: 'Resume',
     suspended: 'Vorbohne has suspended your café',
     suspendedDetail: 'Customers cannot find it or order from it. Please write to {{email}}.',
     offline: 'No connection: new orders are not arriving',
@@ -22,6 +21,8 @@ export const boardTexts = {
     newOrders_one: '{{count}} new order',
     newOrders_other: '{{count}} new orders',
     markSeen: 'Seen',
+    notUpdating: 'The board has stopped updating',
+    lateCount: '{{lateCount}} late',
   },
   ticket: {
     label: '{{customerName}}, {{pickupAt, time}}',
@@ -39,7 +40,8 @@ export const boardTexts = {
     readySince: 'Ready since {{time, time}}',
     actions: { paid: 'Start', preparing: 'Ready', ready: 'Hand over' },
     details: 'Details',
-    note: 'Note: {{note}}',
+    total: '{{totalCents, euros}}',
+    note: '“{{note}}”',
   },
   handOver: {
     title: 'Hand over',

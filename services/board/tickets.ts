@@ -30,10 +30,19 @@ export function watchCollectedTickets(cafeId: string, date: string): LiveQuery<T
   );
 }
 
+/** The latest unanswered `advanceOrder` request, by order id. */
+const advanceRequests = new Map<string, Promise<unknown>>();
+
+/** Waits for the order's previous request, since the server accepts only one step at a time. */
 export function advanceOrder(
   input: CallableInput<'advanceOrder'>,
 ): Promise<CallableResponse<'advanceOrder'>> {
-  return callFunction('advanceOrder', input);
+  const previousRequest = advanceRequests.get(input.orderId) ?? Promise.resolve();
+  const request = previousRequest
+    .then(() => callFunction('advanceOrder', input))
+    .finally(() => advanceRequests.delete(input.orderId));
+  advanceRequests.set(input.orderId, request);
+  return request;
 }
 
 export function collectOrder(
