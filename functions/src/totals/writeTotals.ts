@@ -12,7 +12,7 @@ import {
   hasNonZeroCounter,
   negateCounters,
 } from '@/lib/totals/counters';
-import { getDailyContribution } from '@/lib/totals/dailyTotals';
+import { getDailyContribution, getEarningsContribution } from '@/lib/totals/dailyTotals';
 import { getMonthlyContribution } from '@/lib/totals/monthlyTotals';
 import type { Order } from '@/types/order';
 
@@ -29,7 +29,11 @@ function toIncrements(counters: Counters): DocumentData {
 export function getContributions(order: Order): Map<string, Counters> {
   const contributions = new Map<string, Counters>();
   const daily = getDailyContribution(order);
-  if (daily) contributions.set(`${collectionPaths.dailyTotals(order.cafeId)}/${daily.date}`, daily);
+  if (daily) {
+    contributions.set(`${collectionPaths.dailyTotals(order.cafeId)}/${daily.date}`, daily);
+    const earnings = getEarningsContribution(daily);
+    contributions.set(`${collectionPaths.settlements(order.cafeId)}/${earnings.month}`, earnings);
+  }
   const monthly = getMonthlyContribution(order);
   if (monthly && order.customerId !== null) {
     contributions.set(
