@@ -25,7 +25,7 @@ export const commonTexts: typeof englishTexts = {
   },
   tabs: {
     Discover: 'Entdecken',
-    Orders: 'Bestellt',
+    Orders: 'Bestellungen',
     Spending: 'Ausgaben',
     Recommend: 'Empfehlen',
     Profile: 'Profil',

@@ -1,4 +1,4 @@
-import { type ReactNode, useState } from 'react';
+import { createContext, type ReactNode, use, useState } from 'react';
 import { KeyboardAvoidingView, Modal, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -21,12 +21,31 @@ interface SheetProps {
   footer?: ReactNode;
 }
 
+// The library renders its handle without our props, and remounts a handle that is defined inline.
+const HeaderContext = createContext<Pick<SheetProps, 'title' | 'onClose'> | null>(null);
+
+function SheetHeader(): ReactNode {
+  const { t } = useLocale();
+  const header = use(HeaderContext);
+  if (!header) return null;
+  return (
+    <View style={styles.header}>
+      <SheetHandle />
+      <Row>
+        <Text role="heading" aria-level={2} variant="heading" numberOfLines={2} grow>
+          {header.title}
+        </Text>
+        <IconButton icon="close" label={t('common.close')} onPress={header.onClose} />
+      </Row>
+    </View>
+  );
+}
+
 /**
  * A modal bottom sheet as tall as its content. It is open while mounted. The native Modal traps
  * focus and handles Escape and the back button, which the sheet library does not.
  */
 export function Sheet({ title, onClose, children, footer }: SheetProps): ReactNode {
-  const { t } = useLocale();
   const library = useBottomSheetLibrary();
   const insets = useSafeAreaInsets();
   const [footerHeight, setFooterHeight] = useState(0);
@@ -41,7 +60,7 @@ export function Sheet({ title, onClose, children, footer }: SheetProps): ReactNo
       onRequestClose={onClose}
     >
       <View
-        aria-hidden
+        tabIndex={-1}
         style={styles.scrim}
         onStartShouldSetResponder={() => true}
         onResponderRelease={onClose}
@@ -49,36 +68,35 @@ export function Sheet({ title, onClose, children, footer }: SheetProps): ReactNo
       <KeyboardAvoidingView behavior="padding" style={styles.column}>
         {library && (
           <library.GestureHandlerRootView style={styles.root}>
-            <library.BottomSheet
-              accessible={false}
-              accessibilityRole="none"
-              accessibilityLabel={null}
-              enablePanDownToClose
-              topInset={insets.top + spacing.xxl}
-              backgroundComponent={SheetBackground}
-              handleComponent={SheetHandle}
-              onClose={onClose}
-            >
-              <library.BottomSheetScrollView
-                keyboardShouldPersistTaps="handled"
-                showsVerticalScrollIndicator={false}
+            <HeaderContext value={{ title, onClose }}>
+              <library.BottomSheet
+                accessible={false}
+                accessibilityRole="none"
+                accessibilityLabel={null}
+                enablePanDownToClose
+                // Over-drag adds padding below the sheet, which a browser scrolls to on focus.
+                enableOverDrag={false}
+                overDragResistanceFactor={0}
+                topInset={insets.top + spacing.xxl}
+                backgroundComponent={SheetBackground}
+                handleComponent={SheetHeader}
+                onClose={onClose}
               >
-                <View
-                  style={[
-                    styles.content,
-                    { paddingBottom: footer ? footerHeight + spacing.lg : bottomInset },
-                  ]}
+                <library.BottomSheetScrollView
+                  keyboardShouldPersistTaps="handled"
+                  showsVerticalScrollIndicator={false}
                 >
-                  <Row>
-                    <Text role="heading" aria-level={2} variant="heading" grow>
-                      {title}
-                    </Text>
-                    <IconButton icon="close" label={t('common.close')} onPress={onClose} />
-                  </Row>
-                  {children}
-                </View>
-              </library.BottomSheetScrollView>
-            </library.BottomSheet>
+                  <View
+                    style={[
+                      styles.content,
+                      { paddingBottom: footer ? footerHeight + spacing.lg : bottomInset },
+                    ]}
+                  >
+                    {children}
+                  </View>
+                </library.BottomSheetScrollView>
+              </library.BottomSheet>
+            </HeaderContext>
             {!!footer && (
               <View
                 style={[styles.footer, { paddingBottom: bottomInset }]}
@@ -95,7 +113,13 @@ export function Sheet({ title, onClose, children, footer }: SheetProps): ReactNo
 }
 
 const styles = StyleSheet.create({
-  scrim: { position: 'absolute', inset: 0, backgroundColor: colors.scrim },
+  scrim: {
+    position: 'absolute',
+    inset: 0,
+    backgroundColor: colors.scrim,
+    outlineWidth: 0,
+    outlineStyle: 'solid',
+  },
   column: {
     flex: 1,
     width: '100%',
@@ -104,6 +128,7 @@ const styles = StyleSheet.create({
     pointerEvents: 'box-none',
   },
   root: { flex: 1, pointerEvents: 'box-none' },
+  header: { paddingHorizontal: layout.gutter, paddingBottom: spacing.md },
   content: { gap: spacing.lg, paddingHorizontal: layout.gutter },
   footer: {
     position: 'absolute',
