@@ -1,7 +1,7 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useEffect } from 'react';
 
 import { OnlineContext } from '@/components/ui/OnlineContext';
-import { showToast } from '@/components/ui/Toast';
+import { hideToast, showToast } from '@/components/ui/Toast';
 import { UserContext } from '@/contexts/UserContext';
 import { useConnectionSync } from '@/hooks/session/useConnectionSync';
 import { useLanguageSync } from '@/hooks/session/useLanguageSync';
@@ -31,6 +31,9 @@ export function Session(): ReactNode {
   const status = useSessionStatus();
   const user = useSessionStore((state) => state.user);
   const isOnline = useIsOnline();
+
+  // A notice must not outlive its user's session.
+  useEffect(() => hideToast, [user?.id]);
 
   if (status === 'unknown') return null;
   return (

@@ -1,5 +1,6 @@
 // Hermes has no Intl.PluralRules, which i18next requires.
 import 'intl-pluralrules';
+import './web.css';
 
 import { registerRootComponent } from 'expo';
 import { preventAutoHideAsync } from 'expo-splash-screen';

@@ -34,6 +34,10 @@ export function showToast(content: ToastContent): void {
   });
 }
 
+export function hideToast(): void {
+  ToastMessage.hide();
+}
+
 export function showErrorToast(error: unknown): void {
   showToast({ title: getErrorText(error, i18n.t), tone: 'danger', icon: 'alert-circle' });
 }
@@ -47,7 +51,7 @@ function ToastCard({
 }: ToastContent): ReactNode {
   useAnnouncement(title);
   const runAction = (): void => {
-    ToastMessage.hide();
+    hideToast();
     action?.onPress();
   };
   return (
