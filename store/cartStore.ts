@@ -22,10 +22,20 @@ const cartSchema = z.object({
   lines: z.array(orderLineSchema),
   note: z.string(),
   promoCode: z.string().nullable(),
+  /** Null means the earliest slot. */
+  chosenSlot: z.number().nullable(),
+  usesCredit: z.boolean(),
 });
 type Cart = z.infer<typeof cartSchema>;
 
-const EMPTY_CART: Cart = { cafe: null, lines: [], note: '', promoCode: null };
+const EMPTY_CART: Cart = {
+  cafe: null,
+  lines: [],
+  note: '',
+  promoCode: null,
+  chosenSlot: null,
+  usesCredit: false,
+};
 
 export const useCartStore = createPersistedStore({
   name: 'cart',
@@ -60,12 +70,31 @@ export function setCartLineQuantity(line: OrderLine, quantity: number): void {
   replaceCartLine(line, { ...line, quantity });
 }
 
+/** Returns a function that undoes the removal, unless another café's cart has replaced this one. */
+export function removeCartLine(line: OrderLine): () => void {
+  const previousCart = useCartStore.getState();
+  setCartLineQuantity(line, 0);
+  return () => {
+    const { cafe } = useCartStore.getState();
+    if (cafe === null) useCartStore.setState({ ...previousCart, lines: [line] });
+    else if (cafe.id === previousCart.cafe?.id) addCartLine(line);
+  };
+}
+
 export function setCartNote(note: string): void {
   useCartStore.setState({ note });
 }
 
 export function setCartPromoCode(promoCode: string | null): void {
   useCartStore.setState({ promoCode });
+}
+
+export function setCartSlot(chosenSlot: number | null): void {
+  useCartStore.setState({ chosenSlot });
+}
+
+export function setCartUsesCredit(usesCredit: boolean): void {
+  useCartStore.setState({ usesCredit });
 }
 
 /** Keeps whatever the customer added after placing `order`. */

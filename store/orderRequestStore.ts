@@ -3,7 +3,7 @@ import { z } from 'zod/v3';
 import type { Order } from '@/types/order';
 
 import { removeOrderedLines } from './cartStore';
-import { createPersistedStore } from './persistedStore';
+import { createPersistedStore, waitForPersistedWrites } from './persistedStore';
 
 /** The order carries `pickupSecret`, which identifies it even if the reply to the request is lost. */
 const orderRequestSchema = z.object({ requestId: z.string(), pickupSecret: z.string() });
@@ -17,9 +17,10 @@ export const useOrderRequestStore = createPersistedStore({
   initialState: { request: null },
 });
 
-/** Resolves once `request` is on the device: a persisted store's `setState` returns its write. */
+/** Resolves once `request` is on the device. */
 export async function saveOrderRequest(request: OrderRequest): Promise<void> {
-  await useOrderRequestStore.setState({ request });
+  useOrderRequestStore.setState({ request });
+  await waitForPersistedWrites();
 }
 
 /** Ends the saved request if `order` is its outcome. Only a paid order clears the cart. */

@@ -41,7 +41,7 @@ export function CafeInfoCard({ cafe, now, onPressRating }: CafeInfoCardProps): R
           <StatTile
             icon="star"
             value={formatDecimal(cafe.avgRating, 1, language)}
-            caption={t('cafeDetail.reviewCount', { count: cafe.ratingCount })}
+            caption={t('reviews.count', { count: cafe.ratingCount })}
             onPress={onPressRating}
           />
         ) : (

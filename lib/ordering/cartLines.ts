@@ -1,4 +1,4 @@
-import type { OrderLine } from '@/types/order';
+import type { LineSelection, OrderLine } from '@/types/order';
 
 import { sumBy } from '../arrays';
 import { MAX_LINE_QUANTITY, MAX_ORDER_LINES } from '../orderLimits';
@@ -6,7 +6,7 @@ import { getLineKey } from '../orderLines';
 
 export type CartLimit = 'quantity' | 'lineCount';
 
-export function countItems(lines: readonly OrderLine[]): number {
+export function countItems(lines: readonly LineSelection[]): number {
   return sumBy(lines, (line) => line.quantity);
 }
 
@@ -31,10 +31,10 @@ export function replaceLine(
 }
 
 /** Returns what remains of `lines` without the quantities in `removedLines`. */
-export function subtractLines(
-  lines: readonly OrderLine[],
-  removedLines: readonly OrderLine[],
-): OrderLine[] {
+export function subtractLines<Line extends LineSelection>(
+  lines: readonly Line[],
+  removedLines: readonly LineSelection[],
+): Line[] {
   return lines
     .map((line) => {
       const matches = removedLines.filter((removed) => getLineKey(removed) === getLineKey(line));
@@ -44,7 +44,10 @@ export function subtractLines(
 }
 
 /** Compares items, options and quantities, in any order. */
-export function areLinesEqual(left: readonly OrderLine[], right: readonly OrderLine[]): boolean {
+export function areLinesEqual(
+  left: readonly LineSelection[],
+  right: readonly LineSelection[],
+): boolean {
   return subtractLines(left, right).length === 0 && subtractLines(right, left).length === 0;
 }
 

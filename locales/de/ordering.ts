@@ -1,11 +1,10 @@
 import { MAX_LINE_QUANTITY, MAX_ORDER_LINES } from '@/lib/orderLimits';
 
 import type { orderingTexts as englishTexts } from '../en/ordering';
+import { checkoutTexts } from './checkout';
 
 export const orderingTexts: typeof englishTexts = {
   cafeDetail: {
-    reviewCount_one: '{{count}} Bewertung',
-    reviewCount_other: '{{count}} Bewertungen',
     unrated: 'Neu',
     noReviews: 'Unbewertet',
     openToday: 'Heute offen',
@@ -57,14 +56,11 @@ export const orderingTexts: typeof englishTexts = {
     replaceMessage: 'In deinem Warenkorb liegen Artikel von {{cafeName}}. Ein neuer ersetzt sie.',
     replace: 'Neu beginnen',
     keep: 'Warenkorb behalten',
+    removed: '{{name}} entfernt',
     limits: {
       quantity: `Derselbe Artikel passt höchstens ${MAX_LINE_QUANTITY}-mal in den Warenkorb.`,
       lineCount: `In den Warenkorb passen höchstens ${MAX_ORDER_LINES} verschiedene Artikel.`,
     },
   },
-  pickup: {
-    statusAtCafe: '{{status}} bei {{cafeName}}',
-    pickupAt: 'Abholung {{pickupAt, time}}',
-    codeLabel: 'Abholcode {{digits}}',
-  },
+  ...checkoutTexts,
 };

@@ -1,9 +1,9 @@
 import { MAX_LINE_QUANTITY, MAX_ORDER_LINES } from '@/lib/orderLimits';
 
+import { checkoutTexts } from './checkout';
+
 export const orderingTexts = {
   cafeDetail: {
-    reviewCount_one: '{{count}} review',
-    reviewCount_other: '{{count}} reviews',
     unrated: 'New',
     noReviews: 'No reviews',
     openToday: 'Open today',
@@ -55,14 +55,11 @@ export const orderingTexts = {
     replaceMessage: 'Your cart holds items from {{cafeName}}. A new cart replaces them.',
     replace: 'Start a new cart',
     keep: 'Keep my cart',
+    removed: '{{name}} removed',
     limits: {
       quantity: `Your cart can hold at most ${MAX_LINE_QUANTITY} of the same item.`,
       lineCount: `Your cart can hold at most ${MAX_ORDER_LINES} different items.`,
     },
   },
-  pickup: {
-    statusAtCafe: '{{status}} at {{cafeName}}',
-    pickupAt: 'Pickup {{pickupAt, time}}',
-    codeLabel: 'Pickup code {{digits}}',
-  },
+  ...checkoutTexts,
 };

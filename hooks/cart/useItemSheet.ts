@@ -1,0 +1,75 @@
+import { useCallback, useState } from 'react';
+
+import type { CartLimit } from '@/lib/ordering/cartLines';
+import {
+  addCartLine,
+  type CartCafe,
+  replaceCart,
+  replaceCartLine,
+  useCartStore,
+} from '@/store/cartStore';
+import type { MenuItem } from '@/types/menu';
+import type { OrderLine } from '@/types/order';
+
+interface SheetState {
+  itemId: string;
+  editedLine?: OrderLine;
+  exceededLimit?: CartLimit;
+  /** The line that waits for the customer to give up another café's cart. */
+  conflictingLine?: OrderLine;
+}
+
+interface SheetProps extends Pick<SheetState, 'editedLine' | 'exceededLimit'> {
+  item: MenuItem;
+  onSubmit: (line: OrderLine) => void;
+  onClose: () => void;
+}
+
+interface ItemSheetControls {
+  openSheet: (item: MenuItem, editedLine?: OrderLine) => void;
+  /** Props for `ItemSheet`; null while it is closed. */
+  sheet: SheetProps | null;
+  /** Props for `ReplaceCartDialog`; null while it is closed. */
+  replaceDialog: { cafeName: string; onConfirm: () => void; onCancel: () => void } | null;
+}
+
+/** Connects the item sheet to the cart, for adding an item of `cafe` or editing a line. */
+export function useItemSheet(cafe: CartCafe, menu: readonly MenuItem[]): ItemSheetControls {
+  const cartCafe = useCartStore((cart) => cart.cafe);
+  const [state, setState] = useState<SheetState | null>(null);
+  const openSheet = useCallback(
+    (item: MenuItem, editedLine?: OrderLine) => setState({ itemId: item.id, editedLine }),
+    [],
+  );
+
+  const item = menu.find(({ id }) => id === state?.itemId);
+  if (!state || !item) return { openSheet, sheet: null, replaceDialog: null };
+  const { editedLine, exceededLimit, conflictingLine } = state;
+
+  const startCart = (line: OrderLine): void => {
+    replaceCart(cafe, [line]);
+    setState(null);
+  };
+  const updateCart = (line: OrderLine): void => {
+    const limit = editedLine ? replaceCartLine(editedLine, line) : addCartLine(line);
+    setState(limit && { ...state, exceededLimit: limit });
+  };
+  const submitLine = (line: OrderLine): void => {
+    if (!cartCafe) startCart(line);
+    else if (cartCafe.id === cafe.id) updateCart(line);
+    else setState({ ...state, conflictingLine: line });
+  };
+
+  return {
+    openSheet,
+    sheet: { item, editedLine, exceededLimit, onSubmit: submitLine, onClose: () => setState(null) },
+    replaceDialog:
+      conflictingLine && cartCafe
+        ? {
+            cafeName: cartCafe.name,
+            onConfirm: () => startCart(conflictingLine),
+            onCancel: () => setState({ itemId: item.id }),
+          }
+        : null,
+  };
+}
