@@ -14,3 +14,10 @@ export function updateOlderOrder(order: Order): void {
     (data) => data && { ...data, pages: data.pages.map((page) => page.map(selectNewer)) },
   );
 }
+
+export function findOlderOrder(orderId: string): Order | undefined {
+  return queryClient
+    .getQueriesData<InfiniteData<Order[]>>({ queryKey: [OLDER_ORDERS_KEY] })
+    .flatMap(([, data]) => data?.pages.flat() ?? [])
+    .find(({ id }) => id === orderId);
+}
