@@ -1,13 +1,18 @@
 import type { ServerContext } from '../core/context';
 import { findOrderByReference } from '../orders/lookups';
 import { PayPalError, type WebhookDelivery, type WebhookSubject } from '../paypal/gateway';
+import { reconcilePayout } from '../referrals/payouts/reconcilePayout';
 import { reconcileOrder } from './reconcileOrder';
 
 /** Several times the largest event, a full order. */
 const MAX_BODY_LENGTH = 128 * 1024;
 
 async function reconcileSubject(context: ServerContext, subject: WebhookSubject): Promise<void> {
-  if (subject.kind === 'other' || subject.kind === 'payout') return;
+  if (subject.kind === 'other') return;
+  if (subject.kind === 'payout') {
+    await reconcilePayout(context, subject.payoutId);
+    return;
+  }
   const order =
     subject.kind === 'order'
       ? await findOrderByReference(context.db, 'paypalOrderId', subject.paypalOrderId)
