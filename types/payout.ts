@@ -13,6 +13,13 @@ export type PayoutStatus =
   | 'failed'
   | 'returned';
 
+/** The admin's lists. */
+export const PAYOUT_QUEUES = ['undecided', 'sending', 'finished'] as const;
+export type PayoutQueue = (typeof PAYOUT_QUEUES)[number];
+
+export const PAYOUT_DECISIONS = ['approved', 'paid', 'rejected'] as const;
+export type PayoutDecision = (typeof PAYOUT_DECISIONS)[number];
+
 export interface Payout {
   id: string;
   /** These three are null after the user's account is deleted. */

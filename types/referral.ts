@@ -1,7 +1,11 @@
+import type { Wallet } from './credit';
 import type { Address } from './geo';
 
-export const REFERRAL_STATUSES = ['submitted', 'contacted', 'joined', 'rejected'] as const;
-export type ReferralStatus = (typeof REFERRAL_STATUSES)[number];
+export type ReferralStatus = 'submitted' | 'contacted' | 'joined' | 'rejected';
+
+/** The admin's lists: one per status, and `signed_up` for the leads that await confirmation. */
+export const LEAD_QUEUES = ['submitted', 'contacted', 'signed_up', 'joined', 'rejected'] as const;
+export type LeadQueue = (typeof LEAD_QUEUES)[number];
 
 export const REJECTION_REASONS = [
   'not_interested',
@@ -79,10 +83,16 @@ export interface LeadMatch extends Address {
   name: string;
   signedUpAt: number;
   usedInvitation: boolean;
+  hasSameName: boolean;
   conflict: LinkConflict | null;
 }
 
 /** The document `settings/referrals`. */
 export interface ReferralSettings {
   rewardCents: number;
+}
+
+export interface CreditSummary extends Wallet {
+  /** The rewards of the open referrals. */
+  pendingCents: number;
 }

@@ -1,7 +1,7 @@
 import { z } from 'zod/v3';
 
 import type { Address } from '@/types/geo';
-import type { Payout } from '@/types/payout';
+import { type Payout, PAYOUT_DECISIONS } from '@/types/payout';
 import {
   type Lead,
   type LeadMatch,
@@ -68,7 +68,7 @@ export const referralRequests = {
       .min(MIN_REWARD_CENTS, withReason('reward_out_of_range'))
       .max(MAX_REWARD_CENTS, withReason('reward_out_of_range')),
   }),
-  decidePayout: payoutSchema.extend({ status: z.enum(['approved', 'rejected', 'paid']) }),
+  decidePayout: payoutSchema.extend({ status: z.enum(PAYOUT_DECISIONS) }),
 };
 
 export type PartnerCafe = Address & { id: string; name: string };

@@ -1,13 +1,4 @@
-import type { PayoutStatus } from '@/types/payout';
-
-/** The sum is reserved, and the outcome is not known yet. */
-export const OPEN_PAYOUT_STATUSES: PayoutStatus[] = [
-  'requested',
-  'approved',
-  'unconfirmed',
-  'sent',
-  'unclaimed',
-];
+import type { PayoutQueue, PayoutStatus } from '@/types/payout';
 
 /** Entering one of these final statuses restores the credit. */
 export const UNPAID_PAYOUT_STATUSES: PayoutStatus[] = [
@@ -17,7 +8,19 @@ export const UNPAID_PAYOUT_STATUSES: PayoutStatus[] = [
   'returned',
 ];
 
-export type PayoutActor = 'customer' | 'admin' | 'server';
+export const PAYOUT_QUEUE_STATUSES: Record<PayoutQueue, PayoutStatus[]> = {
+  undecided: ['requested', 'unconfirmed'],
+  sending: ['approved', 'sent', 'unclaimed'],
+  finished: ['paid', ...UNPAID_PAYOUT_STATUSES],
+};
+
+/** The sum is reserved, and the outcome is not known yet. */
+export const OPEN_PAYOUT_STATUSES: PayoutStatus[] = [
+  ...PAYOUT_QUEUE_STATUSES.undecided,
+  ...PAYOUT_QUEUE_STATUSES.sending,
+];
+
+type PayoutActor = 'customer' | 'admin' | 'server';
 
 const TRANSITIONS: Record<PayoutActor, Partial<Record<PayoutStatus, PayoutStatus[]>>> = {
   customer: { requested: ['cancelled'] },

@@ -50,7 +50,6 @@ export const referralTexts: typeof englishTexts = {
       rewardCondition: 'wenn das Café mitmacht und du es zuerst empfohlen hast',
       cafeName: 'Name des Cafés',
       city: 'Stadt',
-      citySuggestions: 'Vorgeschlagene Städte',
       note: 'Kontakthinweis (optional)',
       notePlaceholder: 'Ansprechperson, Telefonnummer, beste Uhrzeit',
       noteHint: 'Das sieht nur das Vorbohne-Team.',
@@ -67,7 +66,7 @@ export const referralTexts: typeof englishTexts = {
       progress: 'Verlauf',
       note: 'Dein Kontakthinweis',
       openCafe: 'Zum Café',
-      rewarded: '{{rewardCents, euros}} wurden dir gutgeschrieben',
+      rewarded: 'Danke! Sie wurde dir gutgeschrieben.',
       laterSender: 'Jemand hat dieses Café vor dir empfohlen',
       laterSenderDetail:
         'Die Prämie geht an diese Person. Dein Wunsch zählt, und du kannst ihn hier verfolgen.',

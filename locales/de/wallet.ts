@@ -31,7 +31,8 @@ export const walletTexts: typeof englishTexts = {
     belowMinimumDetail:
       'Dir fehlen noch {{missingCents, euros}}. Beim Bestellen kannst du jeden Betrag einlösen.',
     listTitle: 'Deine Auszahlungen',
-    emptyMessage: 'Noch keine Auszahlungen. Hier kannst du jede Anfrage verfolgen.',
+    emptyTitle: 'Noch keine Auszahlungen',
+    emptyMessage: 'Hier kannst du jede Anfrage verfolgen.',
     cancel: 'Anfrage zurückziehen',
     cancelTitle: 'Auszahlung zurückziehen?',
     cancelMessage: '{{amountCents, euros}} gehen zurück in dein Guthaben.',

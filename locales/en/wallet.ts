@@ -29,7 +29,8 @@ export const walletTexts = {
     belowMinimumDetail:
       'You need {{missingCents, euros}} more. You can spend any amount at checkout.',
     listTitle: 'Your payouts',
-    emptyMessage: 'No payouts yet. You can follow each request here.',
+    emptyTitle: 'No payouts yet',
+    emptyMessage: 'You can follow each request here.',
     cancel: 'Cancel request',
     cancelTitle: 'Cancel this payout?',
     cancelMessage: '{{amountCents, euros}} goes back to your credit.',

@@ -10,7 +10,7 @@ import type { ServerContext } from '../core/context';
 import { getCafeIndex } from '../tiles/collections';
 import { getLeads } from './collections';
 import { findLinkConflict } from './linkConflict';
-import { findSimilarCafes } from './partnerCafes';
+import { findSimilarCafes, hasSameName } from './partnerCafes';
 
 const MAX_MATCHES = 8;
 
@@ -51,6 +51,7 @@ export async function findLeadMatches(
           city: cafe.city,
           signedUpAt: cafe.createdAt,
           usedInvitation: lead.invitedCafeIds.includes(cafe.id),
+          hasSameName: hasSameName(cafe, lead),
           conflict: await findLinkConflict(db, transaction, lead, cafe),
         })),
       ),

@@ -11,7 +11,7 @@ const MAX_CAFES_PER_QUERY = 15;
 /** Firestore's limit for `array-contains-any`. */
 const MAX_SEARCH_WORDS = 30;
 
-function hasSameName(entry: CafeIndexEntry, { cafeName, city }: CafeIdentity): boolean {
+export function hasSameName(entry: CafeIndexEntry, { cafeName, city }: CafeIdentity): boolean {
   return toCafeKey(entry.name, city) === toCafeKey(cafeName, city);
 }
 

@@ -10,7 +10,7 @@ import { notifySender } from './notifySender';
 const REFERRALS_PER_BATCH = 200;
 const LEADS_PER_RUN = 10;
 
-/** Returns the referrals whose status changed. */
+/** Updates the earliest senders first. Returns the referrals whose status changed. */
 async function updateBatch(
   db: Firestore,
   transaction: Transaction,
@@ -24,6 +24,8 @@ async function updateBatch(
     getReferrals(db)
       .where('leadId', '==', leadId)
       .where('revision', '<', lead.revision)
+      .orderBy('revision')
+      .orderBy('createdAt')
       .limit(REFERRALS_PER_BATCH),
   );
   const progress = pickProgress(lead);
