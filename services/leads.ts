@@ -18,7 +18,9 @@ export function watchLeads(
     `leads:${queue}:${cityId}:${maxCount}`,
     query(
       getCollection<Lead>(collectionPaths.leads),
-      queue === 'signed_up' ? where('awaitsConfirmation', '==', true) : where('status', '==', queue),
+      queue === 'signed_up'
+        ? where('awaitsConfirmation', '==', true)
+        : where('status', '==', queue),
       ...(cityId === null ? [] : [where('cityId', '==', cityId)]),
       orderBy('senderCount', 'desc'),
       orderBy('updatedAt', 'desc'),

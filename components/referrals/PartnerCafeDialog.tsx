@@ -13,7 +13,11 @@ interface PartnerCafeDialogProps {
   onClose: () => void;
 }
 
-export function PartnerCafeDialog({ cafe, onOpenCafe, onClose }: PartnerCafeDialogProps): ReactNode {
+export function PartnerCafeDialog({
+  cafe,
+  onOpenCafe,
+  onClose,
+}: PartnerCafeDialogProps): ReactNode {
   const { t } = useLocale();
   return (
     <Dialog

@@ -20,7 +20,11 @@ export interface PayoutDetails {
 
 export function createPayoutFormSchema(
   availableCents: number,
-): z.ZodType<PayoutDetails, z.ZodTypeDef & { typeName: string }, Record<keyof PayoutDetails, string>> {
+): z.ZodType<
+  PayoutDetails,
+  z.ZodTypeDef & { typeName: string },
+  Record<keyof PayoutDetails, string>
+> {
   const { amountCents, receiverEmail } = referralRequests.requestPayout.shape;
   return z.object({
     amountCents: typedAmountSchema.pipe(

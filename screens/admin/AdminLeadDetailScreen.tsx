@@ -86,7 +86,9 @@ function LeadDetail({ lead }: { lead: Lead }): ReactNode {
       {statusToConfirm === 'rejected' && (
         <RejectDialog
           {...dialogProps}
-          onConfirm={(rejectionReason) => saveStatus({ leadId, status: 'rejected', rejectionReason })}
+          onConfirm={(rejectionReason) =>
+            saveStatus({ leadId, status: 'rejected', rejectionReason })
+          }
         />
       )}
     </Screen>

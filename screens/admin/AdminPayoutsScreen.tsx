@@ -17,7 +17,9 @@ import { type Payout, PAYOUT_QUEUES, type PayoutQueue } from '@/types/payout';
 function PayoutReview({ payout, onClose }: { payout: Payout; onClose: () => void }): ReactNode {
   const review = usePayoutReview(payout);
   const auditTrail = useAuditTrail(`${collectionPaths.payouts}/${payout.id}`);
-  return <PayoutSheet {...review} auditTrail={<AuditTrail query={auditTrail} />} onClose={onClose} />;
+  return (
+    <PayoutSheet {...review} auditTrail={<AuditTrail query={auditTrail} />} onClose={onClose} />
+  );
 }
 
 export function AdminPayoutsScreen(): ReactNode {

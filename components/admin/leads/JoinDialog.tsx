@@ -33,7 +33,10 @@ export function JoinDialog({
   const { t } = useLocale();
   const [choice, setChoice] = useState<{ cafeId: string | null } | null>(null);
   const matches = matchesQuery.data ?? [];
-  const bestMatch = matches.find(({ usedInvitation, hasSameName, conflict }) => (usedInvitation || hasSameName) && conflict === null);
+  const bestMatch = matches.find(
+    ({ usedInvitation, hasSameName, conflict }) =>
+      (usedInvitation || hasSameName) && conflict === null,
+  );
   const selectedCafeId = (choice ?? bestMatch)?.cafeId ?? null;
   const isJoined = lead.status === 'joined';
   const { cafeName, rewardCents } = lead;
@@ -72,11 +75,13 @@ export function JoinDialog({
             onPress={() => setChoice(match)}
           />
         ))}
-        {!matches.some(({ hasSameName }) => hasSameName) && <ChoiceRow
-          title={t('leads.join.noCafe')}
-          selected={selectedCafeId === null}
-          onPress={() => setChoice({ cafeId: null })}
-        />}
+        {!matches.some(({ hasSameName }) => hasSameName) && (
+          <ChoiceRow
+            title={t('leads.join.noCafe')}
+            selected={selectedCafeId === null}
+            onPress={() => setChoice({ cafeId: null })}
+          />
+        )}
       </View>
     </Dialog>
   );

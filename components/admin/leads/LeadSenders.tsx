@@ -72,3 +72,5 @@ export function LeadSenders({ query }: LeadSendersProps): ReactNode {
     </Section>
   );
 }
+
+const styles = StyleSheet.create({ note: { paddingBottom: spacing.md } });

@@ -17,7 +17,12 @@ interface PayoutSheetProps {
   onClose: () => void;
 }
 
-export function PayoutSheet({ payout, decision, auditTrail, onClose }: PayoutSheetProps): ReactNode {
+export function PayoutSheet({
+  payout,
+  decision,
+  auditTrail,
+  onClose,
+}: PayoutSheetProps): ReactNode {
   const { t } = useLocale();
   const [statusToConfirm, setStatusToConfirm] = useState<PayoutDecision | null>(null);
   const { amountCents, receiverEmail } = payout;
@@ -50,7 +55,10 @@ export function PayoutSheet({ payout, decision, auditTrail, onClose }: PayoutShe
       {statusToConfirm && (
         <Dialog
           title={t(`adminPayouts.decisions.${statusToConfirm}`)}
-          message={t(`adminPayouts.confirmations.${statusToConfirm}`, { amountCents, receiverEmail })}
+          message={t(`adminPayouts.confirmations.${statusToConfirm}`, {
+            amountCents,
+            receiverEmail,
+          })}
           confirmLabel={t('adminPayouts.confirm')}
           destructive={statusToConfirm === 'rejected'}
           loading={decision.isPending}

@@ -28,14 +28,12 @@ function LabeledValue({ label, value }: { label: string; value: string }): React
 export function PayoutSummary({ payout }: { payout: Payout }): ReactNode {
   const { t, language } = useLocale();
   const deletedText = t('adminArea.deletedAccount');
-  const entries = payout.timeline.map(
-    ({ status, createdAt }): TimelineEntry => ({
-      title: t(`payouts.statuses.${status}`),
-      timeLabel: `${formatDate(createdAt, 'dayMonth', language)}, ${formatTime(createdAt)}`,
-      tone: PAYOUT_TONES[status],
-      icon: UNPAID_PAYOUT_STATUSES.includes(status) ? 'arrow-undo' : 'checkmark',
-    }),
-  );
+  const entries = payout.timeline.map(({ status, createdAt }): TimelineEntry => ({
+    title: t(`payouts.statuses.${status}`),
+    timeLabel: `${formatDate(createdAt, 'dayMonth', language)}, ${formatTime(createdAt)}`,
+    tone: PAYOUT_TONES[status],
+    icon: UNPAID_PAYOUT_STATUSES.includes(status) ? 'arrow-undo' : 'checkmark',
+  }));
   return (
     <>
       {payout.status === 'unconfirmed' && (
@@ -49,8 +47,14 @@ export function PayoutSummary({ payout }: { payout: Payout }): ReactNode {
         <Banner tone="danger" message={t('adminPayouts.issue', { issue: payout.issue })} />
       )}
       <Card>
-        <LabeledValue label={t('adminPayouts.requestedBy')} value={payout.userName ?? deletedText} />
-        <LabeledValue label={t('payouts.receiverEmail')} value={payout.receiverEmail ?? deletedText} />
+        <LabeledValue
+          label={t('adminPayouts.requestedBy')}
+          value={payout.userName ?? deletedText}
+        />
+        <LabeledValue
+          label={t('payouts.receiverEmail')}
+          value={payout.receiverEmail ?? deletedText}
+        />
         <LabeledValue label={t('adminPayouts.reference')} value={payout.id} />
       </Card>
       <Card>
