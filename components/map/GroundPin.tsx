@@ -17,10 +17,11 @@ const ANCHOR_WIDTH = 120;
 interface GroundPinProps {
   pin: MapPin;
   point: Point;
+  isCaptionAbove: boolean;
   onPress: () => void;
 }
 
-export function GroundPin({ pin, point, onPress }: GroundPinProps): ReactNode {
+export function GroundPin({ pin, point, isCaptionAbove, onPress }: GroundPinProps): ReactNode {
   const { kind, label, count, caption } = pin;
   const position = { left: point.x - ANCHOR_WIDTH / 2, top: point.y - layout.touchTarget / 2 };
   return (
@@ -57,7 +58,7 @@ export function GroundPin({ pin, point, onPress }: GroundPinProps): ReactNode {
           variant="caption"
           color="secondary"
           numberOfLines={1}
-          style={styles.caption}
+          style={[styles.caption, isCaptionAbove ? styles.above : styles.beneath]}
         >
           {caption}
         </Text>
@@ -102,5 +103,7 @@ const styles = StyleSheet.create({
     borderColor: colors.accent,
     backgroundColor: colors.raised,
   },
-  caption: { marginTop: -2, pointerEvents: 'none' },
+  caption: { position: 'absolute', pointerEvents: 'none' },
+  above: { bottom: layout.touchTarget },
+  beneath: { top: layout.touchTarget },
 });

@@ -11,6 +11,8 @@ import type { MapLayerProps } from './mapLayerProps';
 import { isDot } from './pinStyle';
 import { useGroundGesture } from './useGroundGesture';
 
+const CAPTION_CLEARANCE = 60;
+
 interface PlainGroundProps extends MapLayerProps {
   size: Viewport;
   bottomInset: number;
@@ -33,14 +35,27 @@ export function PlainGround({
   };
   const visiblePins = pins
     .map((pin) => ({ pin, point: toPoint(pin) }))
-    .filter(({ point: { x, y } }) => x >= 0 && x <= size.width && y >= 0 && y <= size.height);
+    .filter(
+      ({ point: { x, y } }) =>
+        x >= 0 && x <= size.width && y >= 0 && y <= size.height - bottomInset,
+    );
+  const hasPinBeneath = ({ x, y }: Point): boolean =>
+    visiblePins.some(
+      ({ point }) => point.y > y && Math.hypot(point.x - x, point.y - y) < CAPTION_CLEARANCE,
+    );
   const origin = pins.filter(({ kind }) => isDot(kind)).at(-1);
 
   return (
     <View {...handlers} style={styles.ground}>
       <GroundDrawing camera={camera} size={size} origin={origin} toPoint={toPoint} />
       {visiblePins.map(({ pin, point }) => (
-        <GroundPin key={pin.id} pin={pin} point={point} onPress={() => onPinPress?.(pin.id)} />
+        <GroundPin
+          key={pin.id}
+          pin={pin}
+          point={point}
+          isCaptionAbove={hasPinBeneath(point)}
+          onPress={() => onPinPress?.(pin.id)}
+        />
       ))}
     </View>
   );

@@ -7,6 +7,7 @@ import type { Stack } from '@/test/emulator/stack';
 import { getPayPalStandInUrl, STAND_IN_CREDENTIALS } from '../functions/paypalSettings';
 import { getStackTime } from './clock';
 import { createMailRouter } from './mail/router';
+import { createMapRouter } from './map/router';
 import { createPayPalStandIn } from './paypal';
 import { createPushStandIn } from './push';
 
@@ -22,6 +23,8 @@ export async function startStandInHost(stack: Stack, db: Firestore): Promise<voi
     payoutDelayMs: PAYOUT_DELAY_MS,
     now: getStackTime,
   });
-  const app = express().use('/paypal', paypal.router).use(push.router, createMailRouter());
+  const app = express()
+    .use('/paypal', paypal.router)
+    .use(push.router, createMailRouter(), createMapRouter());
   push.acceptDevices(await startHttpServer(app, stack.ports.standIns, stack.bindHost));
 }

@@ -1,4 +1,4 @@
-import { useMemo } from 'react';
+import { useMemo, useState } from 'react';
 
 import { createOverview, decodeOverview, type TileCafeCount } from '@/lib/discover/cafeCounts';
 import { watchOverview } from '@/services/tiles';
@@ -7,11 +7,17 @@ import { useTileStore } from '@/store/tileStore';
 import { useIsOnline } from '../useIsOnline';
 import { type LiveResult, useLiveQuery } from '../useLiveQuery';
 
-/** Returns the number of cafés in every tile of the country; offline, in the saved tiles. */
-export function useCafeCounts(isEnabled: boolean): LiveResult<TileCafeCount[]> {
+/**
+ * Returns the number of cafés in every tile of the country; offline, in the saved tiles.
+ * The listener starts when `isNeeded` is first true and then stays, so zooming reads nothing again.
+ */
+export function useCafeCounts(isNeeded: boolean): LiveResult<TileCafeCount[]> {
   const isOnline = useIsOnline();
-  const { data: overview, error, refetch } = useLiveQuery(isEnabled ? watchOverview() : null);
-  const savedTiles = useTileStore((state) => (isEnabled && !isOnline ? state.tiles : null));
+  const [isWatching, setIsWatching] = useState(isNeeded);
+  if (isNeeded && !isWatching) setIsWatching(true);
+
+  const { data: overview, error, refetch } = useLiveQuery(isWatching ? watchOverview() : null);
+  const savedTiles = useTileStore((state) => (isOnline ? null : state.tiles));
 
   const data = useMemo(() => {
     if (savedTiles) {

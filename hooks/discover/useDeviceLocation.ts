@@ -15,11 +15,11 @@ import type { LocationStatus } from '@/types/map';
 /** Only `user` may show the permission dialog. `foreground` leaves a searched place in focus. */
 type Trigger = 'start' | 'foreground' | 'user';
 
-interface DeviceLocation {
+export interface DeviceLocation {
   /** The last attempt's result; null until the first attempt ends. */
   status: LocationStatus | null;
   isLocating: boolean;
-  locateDevice: () => void;
+  locateDevice: () => Promise<LocationStatus>;
 }
 
 async function updatePosition(trigger: Trigger): Promise<LocationStatus> {
@@ -56,7 +56,7 @@ async function updatePosition(trigger: Trigger): Promise<LocationStatus> {
 /** Locates the device on mount and on return to the foreground, if that is already permitted. */
 export function useDeviceLocation(): DeviceLocation {
   const [status, setStatus] = useState<LocationStatus | null>(null);
-  const { mutate, isPending } = useMutation({
+  const { mutate, mutateAsync, isPending } = useMutation({
     mutationFn: updatePosition,
     onSettled: (result) => setStatus(result ?? 'unavailable'),
   });
@@ -73,5 +73,9 @@ export function useDeviceLocation(): DeviceLocation {
     return () => subscription.remove();
   }, [mutate]);
 
-  return { status, isLocating: isPending, locateDevice: () => mutate('user') };
+  return {
+    status,
+    isLocating: isPending,
+    locateDevice: () => mutateAsync('user').catch(() => 'unavailable'),
+  };
 }

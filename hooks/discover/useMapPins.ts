@@ -17,7 +17,7 @@ import type { Camera, MapPin, Viewport } from '@/types/map';
 import type { CafeList } from './useCafeList';
 import { useLastPosition } from './useLastPosition';
 
-interface MapPins {
+export interface MapPins {
   pins: MapPin[];
   getPinAction: (pinId: string) => ClusterAction | undefined;
 }

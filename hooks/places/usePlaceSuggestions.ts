@@ -1,4 +1,4 @@
-import { keepPreviousData, useQuery } from '@tanstack/react-query';
+import { type FetchQueryOptions, keepPreviousData, useQuery } from '@tanstack/react-query';
 
 import { MIN_PLACE_QUERY_LENGTH } from '@/lib/api/places';
 import { MINUTE_MS } from '@/lib/berlinTime';
@@ -24,18 +24,28 @@ export interface PlaceSuggestions {
   refetch: () => void;
 }
 
+export function getPlaceQueryOptions(
+  query: string,
+  options: SuggestionOptions,
+): FetchQueryOptions<Place[]> {
+  const { citiesOnly = false, near = null } = options;
+  return {
+    queryKey: ['places', query, citiesOnly, near?.lat, near?.lng],
+    queryFn: () => searchPlaces({ query, citiesOnly, near }),
+    staleTime: 5 * MINUTE_MS,
+  };
+}
+
 export function usePlaceSuggestions(
   text: string,
-  { citiesOnly = false, near = null }: SuggestionOptions = {},
+  options: SuggestionOptions = {},
 ): PlaceSuggestions {
   const typedQuery = collapseWhitespace(text);
   const query = useDebouncedValue(typedQuery, DEBOUNCE_MS);
   const { data, isFetching, error, refetch } = useQuery({
-    queryKey: ['places', query, citiesOnly, near],
-    queryFn: () => searchPlaces({ query, citiesOnly, near }),
+    ...getPlaceQueryOptions(query, options),
     enabled: query.length >= MIN_PLACE_QUERY_LENGTH,
     placeholderData: keepPreviousData,
-    staleTime: 5 * MINUTE_MS,
   });
 
   const isActive = typedQuery.length >= MIN_PLACE_QUERY_LENGTH;

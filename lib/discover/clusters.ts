@@ -22,9 +22,11 @@ export interface Cluster extends MapPoint {
 }
 
 export type ClusterAction =
-  { type: 'openCafes'; cards: CafeCard[] } | { type: 'zoomIn'; focus: Focus };
+  | { type: 'openCafe'; cafeId: string }
+  | { type: 'listCafes'; cards: CafeCard[] }
+  | { type: 'zoomIn'; focus: Focus };
 
-const CLUSTER_RADIUS_POINTS = 46;
+const CLUSTER_RADIUS_POINTS = 48;
 
 /** If a count's positions fit at this zoom, the tiles around their centre cover them. */
 const SINGLE_CITY_ZOOM = 10;
@@ -67,7 +69,10 @@ export function getClusters(index: ClusterIndex, camera: Camera, viewport: Viewp
   const southWest = getPositionAt({ x: -viewport.width, y: viewport.height }, camera);
   const northEast = getPositionAt({ x: viewport.width, y: -viewport.height }, camera);
   return index
-    .getClusters([southWest.lng, southWest.lat, northEast.lng, northEast.lat], camera.zoom)
+    .getClusters(
+      [southWest.lng, southWest.lat, northEast.lng, northEast.lat],
+      Math.round(camera.zoom),
+    )
     .map(({ properties, geometry }): Cluster => {
       const [lng = 0, lat = 0] = geometry.coordinates;
       const { city, count } = properties;
@@ -82,13 +87,13 @@ function zoomInOn({ lat, lng }: Coordinates, zoom: number | null): ClusterAction
   return { type: 'zoomIn', focus: { kind: 'map', lat, lng, zoom } };
 }
 
-/** A press opens cafés that no zoom can separate, and zooms in on all others. */
+/** A press opens a single café, lists cafés that no zoom can separate, and otherwise zooms in. */
 export function getClusterAction(
   index: ClusterIndex,
   cluster: Cluster,
   viewport: Viewport,
 ): ClusterAction {
-  if (cluster.card) return { type: 'openCafes', cards: [cluster.card] };
+  if (cluster.card) return { type: 'openCafe', cafeId: cluster.card.id };
   if (cluster.clusterId === undefined) return zoomInOn(cluster, null);
 
   const points = index.getLeaves(cluster.clusterId, Infinity).map(({ properties }) => properties);
@@ -98,6 +103,6 @@ export function getClusterAction(
   if (hasUnloadedTiles && camera.zoom >= SINGLE_CITY_ZOOM) return zoomInOn(camera, null);
 
   const expansionZoom = index.getClusterExpansionZoom(cluster.clusterId);
-  if (expansionZoom > MAX_ZOOM) return { type: 'openCafes', cards };
+  if (expansionZoom > MAX_ZOOM) return { type: 'listCafes', cards };
   return zoomInOn(camera, Math.max(camera.zoom, expansionZoom));
 }

@@ -3,14 +3,21 @@ import type { Camera, Focus, Viewport } from '@/types/map';
 
 import { fitCamera, getFittingZoom, getMetersPerPoint, getScreenOffset } from './camera';
 import { clamp } from './clamp';
-import { GERMANY_OUTLINE } from './germanyOutline';
 import { NEARBY_RADIUS_METERS } from './tileGrid';
 
 /** Below this zoom, Discover lists cities instead of cafés. */
 const MIN_NEARBY_ZOOM = 8.5;
 const MAX_FITTED_ZOOM = 15;
 const EMPTY_AREA_ZOOM = 12;
-const FITTED_CAFE_COUNT = 6;
+const FITTED_CAFE_COUNT = 5;
+
+/** Kiel, Freiburg, Aachen and Görlitz. With a pin's padding, they span the whole country. */
+const OUTERMOST_CITIES = [
+  { lat: 54.32, lng: 10.14 },
+  { lat: 47.99, lng: 7.85 },
+  { lat: 50.78, lng: 6.08 },
+  { lat: 51.15, lng: 14.99 },
+];
 
 /** A smaller movement, as a pinch causes, keeps the focus on the device or the place. */
 const MAX_DRIFT_POINTS = 16;
@@ -25,7 +32,7 @@ export function getFocusCamera(
   nearbyCafes: readonly { card: Coordinates }[],
   viewport: Viewport,
 ): Camera {
-  if (!focus) return fitCamera(GERMANY_OUTLINE, viewport);
+  if (!focus) return fitCamera(OUTERMOST_CITIES, viewport);
   const positions = nearbyCafes.slice(0, FITTED_CAFE_COUNT).map(({ card }) => card);
   const fittedZoom =
     positions.length > 0
