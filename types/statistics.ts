@@ -1,7 +1,9 @@
+import type { IllustrationName } from './menu';
+
 /** `salesCents` is at menu prices, before the order's discount. */
 export type ItemSales = {
   name: string;
-  illustration: string;
+  illustration: IllustrationName;
   quantity: number;
   salesCents: number;
 };

@@ -43,3 +43,27 @@ export function getEarningsContribution(totals: DailyTotals): MonthlyEarnings {
     earnedCents: getEarnedCents(totals),
   };
 }
+
+export function createEmptyTotals(date: string): DailyTotals {
+  return {
+    date,
+    orderCount: 0,
+    notCollectedCount: 0,
+    revenueCents: 0,
+    refundedCents: 0,
+    cafeDiscountCents: 0,
+    platformDiscountCents: 0,
+    items: {},
+    hours: {},
+  };
+}
+
+/** `days` is oldest first, so that a renamed item keeps its latest name. */
+export function sumDailyTotals(days: readonly DailyTotals[]): DailyTotals {
+  return days.reduce(addCounters, createEmptyTotals(''));
+}
+
+/** Returns the value of the orders at menu prices, before discounts and partial refunds. */
+export function getGrossSalesCents(totals: DailyTotals): number {
+  return getEarnedCents(totals) + totals.cafeDiscountCents + totals.refundedCents;
+}

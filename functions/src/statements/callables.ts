@@ -1,5 +1,13 @@
-import type { statementRequests } from '@/lib/api/statements';
+import { statementRequests } from '@/lib/api/statements';
 
-import type { Callables } from '../core/callable';
+import { requireAdmin } from '../core/authorization';
+import { type Callables, defineCallable } from '../core/callable';
+import { settleStatement } from './settleStatement';
 
-export const statementCallables: Callables<keyof typeof statementRequests> = {};
+export const statementCallables: Callables<keyof typeof statementRequests> = {
+  settleStatement: defineCallable({
+    schema: statementRequests.settleStatement,
+    authorize: requireAdmin,
+    handle: settleStatement,
+  }),
+};

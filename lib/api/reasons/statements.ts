@@ -1,1 +1,1 @@
-export type StatementErrorReason = never;
+export type StatementErrorReason = 'month_not_over' | 'statement_changed';

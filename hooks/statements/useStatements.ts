@@ -1,0 +1,13 @@
+import { getBerlinMonth, MINUTE_MS } from '@/lib/berlinTime';
+import { listStatements, type Statement } from '@/lib/statements/statements';
+import { watchMonthlyBalances } from '@/services/statements/balances';
+
+import { type LiveResult, useLiveQuery } from '../useLiveQuery';
+import { useNow } from '../useNow';
+
+/** A café's monthly statements, starting with the current month's. */
+export function useStatements(cafeId: string): LiveResult<Statement[]> {
+  const currentMonth = getBerlinMonth(useNow(MINUTE_MS));
+  const query = useLiveQuery(watchMonthlyBalances(cafeId));
+  return { ...query, data: query.data && listStatements(query.data, currentMonth) };
+}
