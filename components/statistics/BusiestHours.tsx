@@ -19,7 +19,9 @@ function formatHour(hour: number): string {
 export function BusiestHours({ hours }: Pick<PeriodStatistics, 'hours'>): ReactNode {
   const { t } = useLocale();
   const [selectedHour, setSelectedHour] = useState<number>();
-  const busiest = hours.reduce((best, entry) => (entry.orderCount > best.orderCount ? entry : best));
+  const busiest = hours.reduce((best, entry) =>
+    entry.orderCount > best.orderCount ? entry : best,
+  );
   const selected = hours.find(({ hour }) => hour === selectedHour) ?? busiest;
 
   return (

@@ -7,10 +7,9 @@ import type { DailyTotals } from '@/types/statistics';
 
 import { Card } from '../ui/Card';
 import { ColumnChart } from '../ui/charts/ColumnChart';
-import { IconButton } from '../ui/IconButton';
 import { Section } from '../ui/Section';
-import { Row } from '../ui/Stack';
 import { Text } from '../ui/Text';
+import { PeriodStepper } from './PeriodStepper';
 
 const DAYS_PER_WEEK = 7;
 const DATE_LABEL_COUNT = 3;
@@ -18,9 +17,10 @@ const DATE_LABEL_COUNT = 3;
 /** Revenue and orders by day. Both charts show the figures of one selected day. */
 export function DailyCharts({ days }: { days: readonly DailyTotals[] }): ReactNode {
   const { t, language } = useLocale();
-  const [selectedIndex, setSelectedIndex] = useState(days.length - 1);
-  const selectedDay = days[selectedIndex];
+  const [selectedDate, setSelectedDate] = useState<string>();
+  const selectedDay = days.find(({ date }) => date === selectedDate) ?? days.at(-1);
   if (!selectedDay) return null;
+  const selectedIndex = days.indexOf(selectedDay);
 
   const getAxisLabel = (date: string, index: number): string | undefined => {
     if (days.length <= DAYS_PER_WEEK) return formatDate(date, 'weekdayShort', language);
@@ -41,25 +41,13 @@ export function DailyCharts({ days }: { days: readonly DailyTotals[] }): ReactNo
   return (
     <Card gap="lg">
       {/* The columns of a long period are too narrow for a thumb. */}
-      <Row>
-        <IconButton
-          icon="chevron-back"
-          label={t('statistics.previousDay')}
-          haptic="tick"
-          disabled={selectedIndex === 0}
-          onPress={() => setSelectedIndex(selectedIndex - 1)}
-        />
-        <Text variant="rowTitle" align="center" aria-live="polite" grow>
-          {formatDate(selectedDay.date, 'weekdayDayMonth', language)}
-        </Text>
-        <IconButton
-          icon="chevron-forward"
-          label={t('statistics.nextDay')}
-          haptic="tick"
-          disabled={selectedIndex === days.length - 1}
-          onPress={() => setSelectedIndex(selectedIndex + 1)}
-        />
-      </Row>
+      <PeriodStepper
+        unit="day"
+        title={formatDate(selectedDay.date, 'weekdayDayMonth', language)}
+        previous={days[selectedIndex - 1]?.date}
+        next={days[selectedIndex + 1]?.date}
+        onSelect={setSelectedDate}
+      />
       {charts.map(({ title, field, formatValue }) => (
         <Section
           key={field}
@@ -70,13 +58,13 @@ export function DailyCharts({ days }: { days: readonly DailyTotals[] }): ReactNo
             label={title}
             height={96}
             columns={days.map((day, index) => ({
-              key: String(index),
+              key: day.date,
               value: day[field],
               axisLabel: getAxisLabel(day.date, index),
               description: `${formatDate(day.date, 'dayMonth', language)}: ${formatValue(day[field])}`,
             }))}
-            selectedKey={String(selectedIndex)}
-            onSelect={(key) => setSelectedIndex(Number(key))}
+            selectedKey={selectedDay.date}
+            onSelect={setSelectedDate}
           />
         </Section>
       ))}

@@ -28,7 +28,8 @@ export function PeriodReport({ statistics }: { statistics: PeriodStatistics }): 
           <BusiestHours hours={hours} />
           <Text variant="support" color="muted">
             {t('statistics.definition')}
-            {notCollectedCount > 0 && ` ${t('statistics.notCollected', { count: notCollectedCount })}`}
+            {notCollectedCount > 0 &&
+              ` ${t('statistics.notCollected', { count: notCollectedCount })}`}
           </Text>
         </Column>
       </Column>

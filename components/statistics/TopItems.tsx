@@ -22,7 +22,11 @@ export function TopItems({ topItems }: Pick<PeriodStatistics, 'topItems'>): Reac
           <Row key={itemId} gap="md">
             <ItemTile illustration={illustration} size={52} />
             <Column grow gap="xs">
-              <ValueRow variant="strong" label={name} value={`${formatDecimal(quantity, 0, language)} ×`} />
+              <ValueRow
+                variant="strong"
+                label={name}
+                value={`${formatDecimal(quantity, 0, language)} ×`}
+              />
               <ProportionBar fraction={quantity / maxQuantity} />
               <Text variant="caption" color="muted">
                 {t('statistics.itemSales', { salesCents })}

@@ -1,7 +1,13 @@
 import { getCollection } from '@/functions/src/core/collections';
 import type { ServerContext } from '@/functions/src/core/context';
 import { settleStatement } from '@/functions/src/statements/settleStatement';
-import { addMonths, getBerlinDate, getBerlinInstant, getBerlinMonth, MINUTE_MS } from '@/lib/berlinTime';
+import {
+  addMonths,
+  getBerlinDate,
+  getBerlinInstant,
+  getBerlinMonth,
+  MINUTE_MS,
+} from '@/lib/berlinTime';
 import { collectionPaths } from '@/lib/collectionPaths';
 import type { MonthlyBalance } from '@/types/statistics';
 
@@ -26,13 +32,21 @@ const ORDER_PLANS: OrderPlan[] = [
   { customer: createGuest('Aylin'), status: 'ready', pickupInMinutes: -2 },
   { customer: DEMO_LOGINS.customer, status: 'ready', pickupInMinutes: 9, paysWithPayPal: true },
   { customer: createGuest('Noah'), status: 'collected', pickupInMinutes: -5 },
-  { customer: createGuest('Johanna'), status: 'refund_failing', pickupInMinutes: 15, paysWithPayPal: true },
+  {
+    customer: createGuest('Johanna'),
+    status: 'refund_failing',
+    pickupInMinutes: 15,
+    paysWithPayPal: true,
+  },
 ];
 
 /** Settles each month on the third day of the next one, and leaves the last month open. */
 async function settlePastMonths(context: ServerContext): Promise<void> {
   const lastMonth = addMonths(getBerlinMonth(context.now()), -1);
-  const balances = await getCollection<MonthlyBalance>(context.db, collectionPaths.settlements(DEMO_CAFE_ID))
+  const balances = await getCollection<MonthlyBalance>(
+    context.db,
+    collectionPaths.settlements(DEMO_CAFE_ID),
+  )
     .where('month', '<', lastMonth)
     .get();
   for (const { month, earnedCents } of balances.docs.map((document) => document.data())) {
@@ -55,8 +69,14 @@ export async function loadDemoBoard(context: ServerContext, cafes: DemoCafe[]): 
   );
 
   await writeDocuments(db, createGuestDocuments());
-  await addOrdersToTotals(db, orders.filter((order) => order.pickupDate < today));
-  await writeOrders(db, orders.filter((order) => order.pickupDate === today));
+  await addOrdersToTotals(
+    db,
+    orders.filter((order) => order.pickupDate < today),
+  );
+  await writeOrders(
+    db,
+    orders.filter((order) => order.pickupDate === today),
+  );
   await settlePastMonths(context);
 
   // In PayPal's sandbox only a person can approve a payment.

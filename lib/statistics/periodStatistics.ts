@@ -35,7 +35,8 @@ export function getComparisonStartDate(today: string, dayCount: number): string 
 }
 
 function createMetric(value: number, previousValue: number): Metric {
-  const changePercent = previousValue === 0 ? null : Math.round((value / previousValue) * 100) - 100;
+  const changePercent =
+    previousValue === 0 ? null : Math.round((value / previousValue) * 100) - 100;
   return { value, changePercent };
 }
 

@@ -35,7 +35,11 @@ function CafeStatistics({ cafe }: { cafe: Cafe }): ReactNode {
       title={t('tabs.Statistics')}
       maxWidth={MAX_WIDTH}
       actions={
-        <IconButton icon="document-text-outline" label={t('statement.title')} onPress={openStatement} />
+        <IconButton
+          icon="document-text-outline"
+          label={t('statement.title')}
+          onPress={openStatement}
+        />
       }
     >
       <SegmentedControl

@@ -103,7 +103,8 @@ export async function createLiveOrder(
     createContextAt(context, Math.min(context.now(), order.createdAt + minutes * MINUTE_MS));
 
   if (plan.status === 'paid') return;
-  if (plan.status === 'refund_failing') return rejectWithFailingRefund(createContextAfter(1), orderId);
+  if (plan.status === 'refund_failing')
+    return rejectWithFailingRefund(createContextAfter(1), orderId);
   await advanceOrder(createContextAfter(4), OPERATOR, { orderId, status: 'preparing' });
   if (plan.status === 'preparing') return;
   await advanceOrder(createContextAfter(8), OPERATOR, { orderId, status: 'ready' });

@@ -17,10 +17,24 @@ type Random = () => number;
 const ORDERS_BY_WEEKDAY = [46, 52, 50, 54, 58, 36, 24];
 
 /** An hour's frequency in this list is its share of the orders. */
-const PICKUP_HOURS = [6, 7, 7, 7, 7, 8, 8, 8, 8, 8, 8, 9, 9, 9, 10, 11, 12, 12, 13, 13, 14, 15, 15, 16, 17];
+const PICKUP_HOURS = [
+  6, 7, 7, 7, 7, 8, 8, 8, 8, 8, 8, 9, 9, 9, 10, 11, 12, 12, 13, 13, 14, 15, 15, 16, 17,
+];
 
-const CAFE_PROMOTION: AppliedPromotion = { id: 'past-cafe', code: null, kind: 'percent', value: 10, fundedBy: 'cafe' };
-const PLATFORM_PROMOTION: AppliedPromotion = { id: 'past-platform', code: null, kind: 'fixed', value: 100, fundedBy: 'platform' };
+const CAFE_PROMOTION: AppliedPromotion = {
+  id: 'past-cafe',
+  code: null,
+  kind: 'percent',
+  value: 10,
+  fundedBy: 'cafe',
+};
+const PLATFORM_PROMOTION: AppliedPromotion = {
+  id: 'past-platform',
+  code: null,
+  kind: 'fixed',
+  value: 100,
+  fundedBy: 'platform',
+};
 
 /** A `skew` above 1 favours the start of `values`. */
 function pickValue<Value>(random: Random, values: readonly Value[], skew = 1): Value {
