@@ -13,3 +13,5 @@ declare module '*.wav' {
   const asset: number;
   export default asset;
 }
+
+declare module '*.css';

@@ -12,6 +12,8 @@ import { Row } from '../Stack';
 import { FieldFrame, type FieldFrameProps } from './FieldFrame';
 
 export interface TextFieldProps extends FieldFrameProps, Omit<TextInputProps, 'style'> {
+  /** Shows only the error border, for narrow fields that share one message. */
+  hideError?: boolean;
   icon?: IconName;
   /** A unit or a control inside the field's right edge. */
   trailing?: ReactNode;
@@ -23,6 +25,7 @@ export function TextField({
   hideLabel,
   hint,
   error,
+  hideError,
   icon,
   trailing,
   secureTextEntry,
@@ -35,7 +38,12 @@ export function TextField({
   const [isRevealed, setIsRevealed] = useState(false);
 
   return (
-    <FieldFrame label={label} hideLabel={hideLabel} hint={hint} error={error}>
+    <FieldFrame
+      label={label}
+      hideLabel={hideLabel}
+      hint={hint}
+      error={hideError ? undefined : error}
+    >
       <Row
         style={[
           styles.box,
