@@ -12,7 +12,7 @@ import { Text } from '../ui/Text';
 import { useAnnouncement } from '../ui/useAnnouncement';
 import { useBottomInset } from '../ui/useBottomInset';
 
-export const NEW_ORDERS_BAR_HEIGHT = 58;
+export const NEW_ORDERS_BAR_HEIGHT = 54;
 
 interface NewOrdersBarProps {
   count: number;
@@ -28,11 +28,11 @@ export function NewOrdersBar({ count, onSeen }: NewOrdersBarProps): ReactNode {
   return (
     <View style={[styles.container, { bottom }]}>
       <Row role="status" aria-live="polite" style={styles.bar}>
-        <Icon name="notifications" color="accent" />
-        <Text variant="strong" grow>
+        <Icon name="notifications" color="onAccent" />
+        <Text variant="strong" color="onAccent" style={styles.message}>
           {message}
         </Text>
-        <Button label={t('board.markSeen')} variant="light" size="small" onPress={onSeen} />
+        <Button label={t('board.markSeen')} variant="secondary" size="small" onPress={onSeen} />
       </Row>
     </View>
   );
@@ -47,15 +47,13 @@ const styles = StyleSheet.create({
     pointerEvents: 'box-none',
   },
   bar: {
-    width: '100%',
-    maxWidth: 400,
+    maxWidth: '100%',
     minHeight: NEW_ORDERS_BAR_HEIGHT,
     paddingLeft: spacing.lg,
     paddingRight: 5,
     borderRadius: radii.round,
-    borderWidth: 2,
-    borderColor: colors.accent,
-    backgroundColor: colors.raised,
-    boxShadow: shadows.glow,
+    backgroundColor: colors.paper,
+    boxShadow: shadows.floating,
   },
+  message: { flexShrink: 1, marginRight: spacing.sm },
 });

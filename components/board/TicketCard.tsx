@@ -1,12 +1,12 @@
 import type { TFunction } from 'i18next';
 import { memo, type ReactNode } from 'react';
-import { Pressable, StyleSheet } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 
 import { getStartByTime, getTicketTiming } from '@/lib/board/ticketTiming';
 import { formatTime } from '@/lib/dateFormat';
 import { useLocale } from '@/locales/useLocale';
 import { colors } from '@/theme/colors';
-import { radii, spacing } from '@/theme/layout';
+import { spacing } from '@/theme/layout';
 import type { Ticket } from '@/types/order';
 
 import { Button } from '../ui/Button';
@@ -77,14 +77,14 @@ export const TicketCard = memo(function TicketCard({
           </Text>
           <TicketBadge ticket={ticket} timing={timing} isNew={isNew} />
         </Row>
-        <Row wrap align="baseline" style={styles.summary}>
+        <View style={styles.summary}>
           <Text variant="strong" color="secondary" numberOfLines={1} style={styles.customerName}>
             {getCustomerName(ticket, t)}
           </Text>
           <Text variant="support" color="muted">
             {getProgressText(ticket, prepMinutes, t)}
           </Text>
-        </Row>
+        </View>
         <TicketLines ticket={ticket} />
       </Pressable>
       {isOpen && (
@@ -92,7 +92,6 @@ export const TicketCard = memo(function TicketCard({
           <Button
             label={t(`ticket.actions.${status}`)}
             accessibilityLabel={`${t(`ticket.actions.${status}`)}: ${label}`}
-            size="small"
             haptic="tap"
             style={styles.action}
             onPress={() => (status === 'ready' ? onHandOver(ticket) : onAdvance(ticket))}
@@ -113,7 +112,7 @@ const styles = StyleSheet.create({
   new: { borderColor: colors.accent },
   late: { borderColor: colors.danger },
   collected: { borderColor: colors.divider, opacity: 0.85 },
-  summary: { rowGap: 0, marginBottom: spacing.sm },
+  summary: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: spacing.sm, marginBottom: spacing.sm },
   customerName: { flexShrink: 1 },
-  action: { flex: 1, borderRadius: radii.input, paddingHorizontal: spacing.xs },
+  action: { flex: 1, minHeight: 48, paddingHorizontal: spacing.xs, boxShadow: 'none' },
 });

@@ -29,7 +29,7 @@ function TicketLine({ line, detailed }: { line: OrderLine; detailed: boolean }):
           {`${line.quantity} × ${line.nameSnapshot}`}
         </Text>
         {customLabels.length > 0 && (
-          <Text variant="support" color="accent">
+          <Text variant="support" color="accent" style={styles.customOptions}>
             {customLabels.join(' · ')}
           </Text>
         )}
@@ -64,6 +64,7 @@ export function TicketLines({ ticket, detailed = false }: TicketLinesProps): Rea
 }
 
 const styles = StyleSheet.create({
+  customOptions: { fontSize: 15, lineHeight: 20 },
   note: {
     flexDirection: 'row',
     alignItems: 'center',
