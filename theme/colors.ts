@@ -16,6 +16,7 @@ export const colors = {
   cream: '#FDE3C2',
 
   accent: '#F5A04A',
+  accentDimmed: 'rgba(245, 160, 74, 0.5)',
   onAccent: '#1F1006',
   success: '#4ADE80',
   pending: '#FACC15',

@@ -87,6 +87,6 @@ const styles = StyleSheet.create({
   chart: { flexDirection: 'row' },
   column: { flex: 1, alignItems: 'center', gap: spacing.xs },
   plot: { width: '70%', maxWidth: 40, justifyContent: 'flex-end' },
-  bar: { borderRadius: 6, overflow: 'hidden', backgroundColor: colors.borderStrong },
+  bar: { borderRadius: 6, overflow: 'hidden', backgroundColor: colors.accentDimmed },
   axisLabel: { width: AXIS_LABEL_WIDTH, pointerEvents: 'none' },
 });
