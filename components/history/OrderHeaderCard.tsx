@@ -28,18 +28,20 @@ export function OrderHeaderCard({ order, onOpenCafe }: OrderHeaderCardProps): Re
   const { cafe, pickupAt } = order;
   return (
     <Card gradient="highlight" style={styles.card}>
-      <Row>
-        <Column grow align="flex-start" gap="xs">
-          <OrderStatusBadge order={order} />
-          <Text variant="title" numeric>
-            {formatEuros(order.totalCents, language)}
-          </Text>
-          <Text variant="support" color="secondary">
-            {t('orderDetail.pickup', { date: formatDate(pickupAt, 'full', language), pickupAt })}
-          </Text>
-        </Column>
-        <Illustration name={getMainLine(order).illustration} size={76} />
-      </Row>
+      <Column>
+        <Row>
+          <Column grow align="flex-start" gap="xs">
+            <OrderStatusBadge order={order} />
+            <Text variant="title" numeric>
+              {formatEuros(order.totalCents, language)}
+            </Text>
+          </Column>
+          <Illustration name={getMainLine(order).illustration} size={68} />
+        </Row>
+        <Text variant="support" color="secondary">
+          {t('orderDetail.pickup', { date: formatDate(pickupAt, 'full', language), pickupAt })}
+        </Text>
+      </Column>
       <Column>
         <Divider />
         <ListRow

@@ -99,7 +99,7 @@ export function PastOrderCard({
           {linesText}
         </Text>
       </Touchable>
-      <Row wrap gap="xs">
+      <Row wrap gap="xs" style={styles.footer}>
         <OrderBadges order={order} />
         <Row wrap justify="flex-end" style={styles.actions}>
           {order.status === 'collected' && order.reviewStars === null && (
@@ -128,5 +128,6 @@ export function PastOrderCard({
 const styles = StyleSheet.create({
   summary: { gap: spacing.sm },
   voidTotal: { textDecorationLine: 'line-through' },
+  footer: { rowGap: spacing.sm },
   actions: { flexGrow: 1, flexShrink: 1 },
 });

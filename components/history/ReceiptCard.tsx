@@ -66,7 +66,7 @@ export function ReceiptCard({ receipt }: { receipt: Receipt }): ReactNode {
       {receipt.sections.map((rows, sectionIndex) => (
         <Fragment key={sectionIndex}>
           <DashedDivider />
-          <Column gap="xs">
+          <Column gap="sm">
             {rows.map((row, rowIndex) => (
               <ReceiptLine key={rowIndex} {...row} />
             ))}

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
 
 import { formatEuros } from '@/lib/money';
 import { useLocale } from '@/locales/useLocale';
@@ -17,6 +18,9 @@ interface SpendingHeroProps {
   onShowSavings: () => void;
 }
 
+/** In a narrower window, a three-digit sum needs the card's whole width. */
+const MIN_WIDTH_FOR_ILLUSTRATION = 360;
+
 /** One month's sum and savings. */
 export function SpendingHero({
   title,
@@ -25,6 +29,7 @@ export function SpendingHero({
   onShowSavings,
 }: SpendingHeroProps): ReactNode {
   const { t, language } = useLocale();
+  const hasIllustration = useWindowDimensions().width >= MIN_WIDTH_FOR_ILLUSTRATION;
   const { orderCount, spentCents, savedCents } = totals;
   return (
     <Card gradient="hero" role="group" aria-label={title}>
@@ -38,7 +43,7 @@ export function SpendingHero({
               {formatEuros(spentCents, language)}
             </Text>
           </Column>
-          <Illustration name="cappuccino" size={68} />
+          {hasIllustration && <Illustration name="cappuccino" size={68} />}
         </Row>
         <Text variant="support" color="cream">
           {orderCount === 0
@@ -49,24 +54,22 @@ export function SpendingHero({
               })}
         </Text>
       </Column>
-      {orderCount > 0 && (
-        <Row wrap>
-          <Button
-            variant="light"
-            size="small"
-            label={t('spending.showOrders')}
-            onPress={onShowOrders}
-          />
-          <Button
-            variant="shaded"
-            size="small"
-            icon="pricetag"
-            label={t('history.saved', { savedCents })}
-            disabled={savedCents === 0}
-            onPress={onShowSavings}
-          />
-        </Row>
-      )}
+      <Row wrap>
+        <Button
+          variant="light"
+          size="small"
+          label={t('spending.showOrders')}
+          disabled={orderCount === 0}
+          onPress={onShowOrders}
+        />
+        <Button
+          variant="shaded"
+          size="small"
+          label={t('history.saved', { savedCents })}
+          disabled={savedCents === 0}
+          onPress={onShowSavings}
+        />
+      </Row>
     </Card>
   );
 }

@@ -58,8 +58,10 @@ export function useReorder(): Reorder {
 
   const start = (order: Order): void =>
     mutate(order, {
-      onSuccess: (proposal) => {
-        if (!needsConfirmation(proposal)) openCheckout(proposal);
+      onSettled: (proposal) => {
+        // On a slow connection, the customer may have left the screen in the meantime.
+        if (!navigation.isFocused()) reset();
+        else if (proposal && !needsConfirmation(proposal)) openCheckout(proposal);
       },
     });
 

@@ -1,3 +1,4 @@
+import { documentIdSchema } from '@/lib/api/fields';
 import { watchCafe } from '@/services/cafes';
 import { fetchReviewPage } from '@/services/reviews';
 import type { Cafe } from '@/types/cafe';
@@ -15,9 +16,10 @@ interface CafeReviews {
 }
 
 export function useCafeReviews(cafeId: string): CafeReviews {
-  const { data: cafe } = useLiveQuery(watchCafe(cafeId));
-  const reviews = usePagedQuery(['cafeReviews', cafeId], (cursor) =>
-    fetchReviewPage(cafeId, REVIEW_PAGE_SIZE, cursor),
+  const isValidId = documentIdSchema.safeParse(cafeId).success;
+  const { data: cafe } = useLiveQuery(isValidId ? watchCafe(cafeId) : null);
+  const reviews = usePagedQuery(['cafeReviews', cafeId], async (cursor) =>
+    isValidId ? fetchReviewPage(cafeId, REVIEW_PAGE_SIZE, cursor) : { items: [], nextCursor: null },
   );
-  return { cafe, reviews };
+  return { cafe: isValidId ? cafe : null, reviews };
 }

@@ -150,7 +150,7 @@ export const historyTexts: typeof englishTexts = {
       excellent: 'Ausgezeichnet',
     },
     textLabel: 'Dein Kommentar (optional)',
-    textPlaceholder: 'Geschmack, Pünktlichkeit, Service …',
+    textPlaceholder: 'Geschmack, Tempo, Service …',
     length: '{{length}} von {{maxLength}} Zeichen',
     excessLength_one: '{{count}} Zeichen zu viel',
     excessLength_other: '{{count}} Zeichen zu viel',

@@ -77,7 +77,7 @@ const RECENT_DAYS = 10;
 function pickOverrides(template: OrderTemplate, random: Random): Partial<Order> {
   if (random() < 0.04) return { status: 'refunded' };
   return {
-    promotion: template.cafeId === DEMO_CAFE_ID && random() < 0.3 ? MORNING_PROMOTION : null,
+    promotion: template.cafeId === DEMO_CAFE_ID && random() < 0.5 ? MORNING_PROMOTION : null,
     reviewStars: random() < 0.2 ? pickRandom(random, [4, 5, 5]) : null,
   };
 }
