@@ -11,7 +11,6 @@ import {
 } from '../hours/windowRules';
 import { createTextSchema, withReason } from './fields';
 
-export const DEFAULT_PREP_MINUTES = 10;
 export const MAX_PREP_MINUTES = 60;
 export const MAX_SLOT_CAPACITY = 50;
 export const MAX_HOURS_EXCEPTIONS = 40;

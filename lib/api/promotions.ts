@@ -1,7 +1,7 @@
 import { z } from 'zod/v3';
 
 import { MAX_PRICE_CENTS } from '@/types/menu';
-import { discountSchema, type Promotion } from '@/types/promotion';
+import { type Discount, discountSchema, type Promotion } from '@/types/promotion';
 
 import { MAX_PROMO_CODE_LENGTH, normalizePromoCode } from '../promotions';
 import { calendarDateSchema } from './cafes';
@@ -18,6 +18,10 @@ export type PromotionScope = z.infer<typeof promotionScopeSchema>;
 
 function isPositiveInteger(value: number | null, max: number): boolean {
   return value !== null && Number.isInteger(value) && value >= 1 && value <= max;
+}
+
+export function isValidDiscount({ kind, value }: Discount): boolean {
+  return isPositiveInteger(value, kind === 'percent' ? 100 : MAX_PRICE_CENTS);
 }
 
 const promotionReferenceSchema = z.object({
@@ -41,11 +45,11 @@ const savePromotionSchema = promotionReferenceSchema
     maxUsesPerCustomer: z.number().nullable().default(null),
     budgetCents: z.number().nullable().default(null),
   })
-  .refine(({ kind, value }) => kind !== 'percent' || isPositiveInteger(value, 100), {
+  .refine((discount) => discount.kind !== 'percent' || isValidDiscount(discount), {
     ...withReason('percentage_invalid'),
     path: ['value'],
   })
-  .refine(({ kind, value }) => kind !== 'fixed' || isPositiveInteger(value, MAX_PRICE_CENTS), {
+  .refine((discount) => discount.kind !== 'fixed' || isValidDiscount(discount), {
     ...withReason('discount_amount_invalid'),
     path: ['value'],
   })

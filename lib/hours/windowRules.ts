@@ -1,9 +1,9 @@
 import { z } from 'zod/v3';
 
-import type { OpeningHours, TimeWindow } from '@/types/cafe';
+import type { HoursException, OpeningHours, TimeWindow } from '@/types/cafe';
 
 import { withReason } from '../api/fields';
-import { MINUTES_PER_DAY } from '../berlinTime';
+import { addDays, MINUTES_PER_DAY } from '../berlinTime';
 import { toMinuteRange } from '../openingHours';
 import { parseTime } from './parseTime';
 
@@ -27,7 +27,7 @@ interface WindowConflict {
 }
 
 /** Returns the first invalid window of one day. Windows may touch: 08–12 and 12–18 are valid. */
-export function findWindowConflict(
+function findWindowConflict(
   windows: readonly TimeWindow[],
   previousDayWindows: readonly TimeWindow[] = [],
 ): WindowConflict | null {
@@ -74,4 +74,14 @@ export function groupByWeekday(openingHours: readonly OpeningHours[]): OpeningHo
   return WEEKDAYS.map((weekday) =>
     sortWindows(openingHours.filter((row) => row.weekday === weekday)),
   );
+}
+
+/** Sorts by date and drops past dates. Yesterday's still determines the hours after midnight. */
+export function filterCurrentExceptions(
+  exceptions: readonly HoursException[],
+  today: string,
+): HoursException[] {
+  return exceptions
+    .filter(({ date }) => date >= addDays(today, -1))
+    .sort((left, right) => left.date.localeCompare(right.date));
 }

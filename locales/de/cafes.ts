@@ -50,6 +50,7 @@ export const cafeTexts: typeof englishTexts = {
   },
   cafeProfile: {
     title: 'Café-Profil',
+    acceptingOrders: 'Bestellungen annehmen',
     namePlaceholder: 'Dein Café',
     addressPlaceholder: 'So finden dich deine Gäste',
     address: 'Name und Adresse',
@@ -66,6 +67,11 @@ export const cafeTexts: typeof englishTexts = {
       approximate: {
         title: 'In der Mitte deiner PLZ',
         detail: 'Das kann einige Straßen entfernt sein. Setz den Pin an deine Tür.',
+      },
+      unverified: { title: 'Pin gesetzt', detail: 'Er wird mit PLZ und Ort abgeglichen.' },
+      tooFar: {
+        title: 'Zu weit von deiner Adresse',
+        detail: '{{distance}} entfernt. Verschiebe den Pin oder setz ihn zurück.',
       },
       exact: { title: 'Von dir gesetzt', detail: '{{distance}} von der Mitte deiner PLZ' },
     },
@@ -92,6 +98,10 @@ export const cafeTexts: typeof englishTexts = {
     openDays_zero: 'Noch nicht festgelegt',
     openDays_one: 'An 1 Tag pro Woche geöffnet',
     openDays_other: 'An {{count}} Tagen pro Woche geöffnet',
+    overview: 'Deine Woche',
+    hourCount: '{{hourCount}} Std.',
+    overviewHint: 'zum Abholen offen',
+    placeholders: { opens: 'Von', closes: 'Bis' },
     week: 'Jede Woche',
     closed: 'Geschlossen',
     open: 'Geöffnet',
@@ -101,7 +111,7 @@ export const cafeTexts: typeof englishTexts = {
     windowName: '{{day}}, Zeitraum {{number}}',
     closesNextDay: 'Schließt am nächsten Tag um {{time}}',
     addWindow: 'Zeitraum hinzufügen: {{day}}',
-    removeWindow: '{{name}} entfernen',
+    remove: '{{name}} entfernen',
     copy: '{{day}} auf andere Tage kopieren',
     copyTitle: '{{day}} kopieren auf',
     copyConfirm: 'Zeiten kopieren',
@@ -145,5 +155,4 @@ export const cafeErrors: Record<CafeErrorReason, string> = {
   menu_text_too_long: 'Verwende höchstens 200 Zeichen.',
   image_url_invalid: 'Gib einen Link ein, der mit https:// beginnt.',
   option_label_repeated: 'In dieser Gruppe gibt es schon eine Option mit diesem Namen.',
-  menu_full: 'Eine Karte fasst bis zu {{maxCount}} Artikel. Lösche zuerst einen.',
 };

@@ -11,8 +11,6 @@ export const promotionTexts: typeof englishTexts = {
       cafe: 'Ein Rabatt hebt dein Café hervor und bringt Gäste in ruhigen Zeiten.',
       app: 'Eine App-weite Aktion gilt in jedem Café. Den Rabatt zahlt Vorbohne.',
     },
-    percentOff: '{{value}}\u00a0% Rabatt',
-    amountOff: '{{value, eurosShort}} Rabatt',
     automatic: 'Ohne Code',
     status: {
       running: 'Läuft',
@@ -26,7 +24,6 @@ export const promotionTexts: typeof englishTexts = {
     useCount_other: '{{count}}-mal genutzt',
     discounted: '{{cents, euros}} gewährt',
     budgetUsed: '{{cents, eurosShort}} von {{budgetCents, eurosShort}}',
-    edit: '{{name}} bearbeiten',
     activeSwitch: 'Eingeschaltet: {{name}}',
   },
   promotionEditor: {
@@ -34,6 +31,7 @@ export const promotionTexts: typeof englishTexts = {
     editTitle: 'Aktion bearbeiten',
     previewLabel: { cafe: 'In deinem Café', app: 'In jedem Café' },
     previewPlaceholder: 'Dein Rabatt',
+    previewHint: 'Gib einen Wert ein und sieh, was eine Bestellung kostet.',
     example: 'Eine Bestellung über {{subtotalCents, euros}} kostet {{totalCents, euros}}.',
     discount: 'Rabatt',
     kind: { percent: 'Prozent', fixed: 'Fester Betrag' },
@@ -62,6 +60,7 @@ export const promotionTexts: typeof englishTexts = {
     deleteMessage: 'Noch hat sie niemand genutzt. Das lässt sich nicht rückgängig machen.',
     deleted: 'Aktion gelöscht',
     notFound: 'Aktion nicht gefunden',
+    showAll: 'Zurück zu den Aktionen',
   },
 };
 

@@ -49,6 +49,7 @@ export const cafeTexts = {
   },
   cafeProfile: {
     title: 'Café Profile',
+    acceptingOrders: 'Accepting orders',
     namePlaceholder: 'Your café',
     addressPlaceholder: 'This is how guests find you',
     address: 'Name and address',
@@ -62,6 +63,11 @@ export const cafeTexts = {
       approximate: {
         title: 'At the centre of your postcode',
         detail: 'That can be several streets away. Move the pin to your door.',
+      },
+      unverified: { title: 'Pin placed', detail: 'It is checked against your postcode and city.' },
+      tooFar: {
+        title: 'Too far from your address',
+        detail: '{{distance}} away. Move or reset the pin.',
       },
       exact: { title: 'Placed by you', detail: '{{distance}} from the centre of your postcode' },
     },
@@ -87,6 +93,10 @@ export const cafeTexts = {
     openDays_zero: 'Not set yet',
     openDays_one: 'Open 1 day a week',
     openDays_other: 'Open {{count}} days a week',
+    overview: 'Your week',
+    hourCount: '{{hourCount}} h',
+    overviewHint: 'open for pickups',
+    placeholders: { opens: 'From', closes: 'Until' },
     week: 'Every week',
     closed: 'Closed',
     open: 'Open',
@@ -96,7 +106,7 @@ export const cafeTexts = {
     windowName: '{{day}}, period {{number}}',
     closesNextDay: 'Closes at {{time}} the next day',
     addWindow: 'Add a period: {{day}}',
-    removeWindow: 'Remove {{name}}',
+    remove: 'Remove {{name}}',
     copy: 'Copy {{day}} to other days',
     copyTitle: 'Copy {{day}} to',
     copyConfirm: 'Copy hours',
@@ -139,5 +149,4 @@ export const cafeErrors: Record<CafeErrorReason, string> = {
   menu_text_too_long: 'Use at most 200 characters.',
   image_url_invalid: 'Enter a link that starts with https://.',
   option_label_repeated: 'This group already has an option with this name.',
-  menu_full: 'A menu holds up to {{maxCount}} items. Delete one first.',
 };

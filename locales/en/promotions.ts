@@ -9,8 +9,6 @@ export const promotionTexts = {
       cafe: 'A discount puts a badge on your café and brings guests in at quiet times.',
       app: 'An app-wide promotion applies at every café. Vorbohne pays for the discount.',
     },
-    percentOff: '{{value}}% off',
-    amountOff: '{{value, eurosShort}} off',
     automatic: 'No code needed',
     status: {
       running: 'Running',
@@ -24,7 +22,6 @@ export const promotionTexts = {
     useCount_other: 'Used {{count}} times',
     discounted: '{{cents, euros}} given',
     budgetUsed: '{{cents, eurosShort}} of {{budgetCents, eurosShort}}',
-    edit: 'Edit {{name}}',
     activeSwitch: 'Switched on: {{name}}',
   },
   promotionEditor: {
@@ -32,6 +29,7 @@ export const promotionTexts = {
     editTitle: 'Edit promotion',
     previewLabel: { cafe: 'At your café', app: 'At every café' },
     previewPlaceholder: 'Your discount',
+    previewHint: 'Enter a value to see what a typical order costs with it.',
     example: 'An order of {{subtotalCents, euros}} costs {{totalCents, euros}}.',
     discount: 'Discount',
     kind: { percent: 'Percentage', fixed: 'Fixed amount' },
@@ -60,6 +58,7 @@ export const promotionTexts = {
     deleteMessage: 'Nobody has used it yet. This cannot be undone.',
     deleted: 'Promotion deleted',
     notFound: 'Promotion not found',
+    showAll: 'Back to promotions',
   },
 };
 

@@ -1,7 +1,17 @@
 import type { ReactNode } from 'react';
 
-import { Screen } from '@/components/ui/Screen';
+import { AdminTabScreen } from '@/components/admin/AdminTabScreen';
+import { useColumnLayout } from '@/components/editor/useColumnLayout';
+import { useLocale } from '@/locales/useLocale';
+
+import { PromotionList } from '../operator/PromotionList';
 
 export function AdminPromotionsScreen(): ReactNode {
-  return <Screen title="AdminPromotions">{null}</Screen>;
+  const { t } = useLocale();
+  const { maxWidth } = useColumnLayout();
+  return (
+    <AdminTabScreen title={t('promotionList.title')} maxWidth={maxWidth} scroll={false}>
+      <PromotionList cafeId={null} />
+    </AdminTabScreen>
+  );
 }

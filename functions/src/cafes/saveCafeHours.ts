@@ -1,6 +1,7 @@
 import type { CallableRequest, CallableResponse } from '@/lib/api/callables';
 import { RequestError } from '@/lib/api/requestError';
-import { addDays, getBerlinDate } from '@/lib/berlinTime';
+import { getBerlinDate } from '@/lib/berlinTime';
+import { filterCurrentExceptions } from '@/lib/hours/windowRules';
 import { getOpenState } from '@/lib/openingHours';
 import type { Cafe } from '@/types/cafe';
 
@@ -28,13 +29,10 @@ export function saveCafeHours(
   { cafeId }: CafeOwner,
   { confirmed, hoursExceptions, ...weeklyHours }: CallableRequest<'saveCafeHours'>,
 ): Promise<CallableResponse<'saveCafeHours'>> {
-  // Yesterday's exception still determines the hours after midnight.
-  const yesterday = addDays(getBerlinDate(context.now()), -1);
+  const today = getBerlinDate(context.now());
   const changes = {
     ...weeklyHours,
-    hoursExceptions: hoursExceptions
-      .filter(({ date }) => date >= yesterday)
-      .sort((left, right) => left.date.localeCompare(right.date)),
+    hoursExceptions: filterCurrentExceptions(hoursExceptions, today),
   };
   return context.db.runTransaction(async (transaction) => {
     const previousCafe = await readCafe(context.db, transaction, cafeId);

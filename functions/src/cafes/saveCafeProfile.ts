@@ -3,7 +3,7 @@ import type { Transaction } from 'firebase-admin/firestore';
 import type { CafeLocation } from '@/lib/api/cafes';
 import type { CallableRequest, CallableResponse } from '@/lib/api/callables';
 import { RequestError } from '@/lib/api/requestError';
-import { isPinNearAddress } from '@/lib/cafe/pin';
+import { getPinStatus } from '@/lib/cafe/pin';
 import { formatAddress } from '@/lib/geo';
 import { normalizeText } from '@/lib/text';
 import type { Cafe } from '@/types/cafe';
@@ -22,8 +22,8 @@ type ProfileFields = CafeLocation &
 function resolveProfileFields(request: ProfileRequest): ProfileFields {
   const { name, street, postcode, pin, prepMinutes, slotCapacity } = request;
   const location = geocodeAddress(request);
-  if (pin && !isPinNearAddress(pin, location)) {
-    throw new RequestError('pin_too_far', { field: 'pin' });
+  if (getPinStatus(pin, location) === 'tooFar') {
+    throw new RequestError('pin_too_far');
   }
   return { name, street, postcode, prepMinutes, slotCapacity, ...location, ...pin };
 }

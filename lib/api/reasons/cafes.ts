@@ -27,7 +27,6 @@ type MenuErrorReason =
   | 'menu_label_too_long'
   | 'menu_text_too_long'
   | 'image_url_invalid'
-  | 'option_label_repeated'
-  | 'menu_full';
+  | 'option_label_repeated';
 
 export type CafeErrorReason = ProfileErrorReason | HoursErrorReason | MenuErrorReason;
