@@ -11,6 +11,10 @@ export const signInSchema = z.object({
 });
 export type Credentials = z.infer<typeof signInSchema>;
 
+export const passwordResetSchema = signInSchema.pick({ email: true });
+export const passwordConfirmationSchema = signInSchema.pick({ password: true });
+export const nameChangeSchema = accountRequests.completeSignUp.pick({ displayName: true });
+
 export const signUpProfileSchema = accountRequests.completeSignUp.omit({ language: true });
 export type SignUpProfile = z.infer<typeof signUpProfileSchema>;
 

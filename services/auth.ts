@@ -1,14 +1,19 @@
 import { FirebaseError } from 'firebase/app';
 import {
   createUserWithEmailAndPassword,
+  deleteUser,
+  EmailAuthProvider,
   onAuthStateChanged,
+  reauthenticateWithCredential,
+  sendPasswordResetEmail,
   signInWithEmailAndPassword,
   signOut,
 } from 'firebase/auth';
 
 import type { ErrorReason } from '@/lib/api/errorReasons';
-import { RequestError } from '@/lib/api/requestError';
+import { hasReason, RequestError } from '@/lib/api/requestError';
 import type { Credentials } from '@/lib/credentials';
+import type { Language } from '@/types/user';
 
 import { getFirebase } from './firebase/clients';
 
@@ -38,6 +43,35 @@ export async function signIn({ email, password }: Credentials): Promise<string> 
 
 export async function createAuthUser({ email, password }: Credentials): Promise<void> {
   await createUserWithEmailAndPassword(getFirebase().auth, email, password).catch(rethrowAuthError);
+}
+
+/** Resolves for an unknown or disabled account too, so that the result reveals neither. */
+export async function requestPasswordReset(email: string, language: Language): Promise<void> {
+  const { auth } = getFirebase();
+  auth.languageCode = language;
+  try {
+    await sendPasswordResetEmail(auth, email).catch(rethrowAuthError);
+  } catch (error) {
+    if (!hasReason(error, 'credentials_invalid', 'account_disabled')) throw error;
+  }
+}
+
+/** Renews the token's sign-in time, which a deletion requires to be recent. */
+export async function confirmPassword(password: string): Promise<void> {
+  const { currentUser } = getFirebase().auth;
+  if (!currentUser?.email) throw new RequestError('unauthenticated');
+  const credential = EmailAuthProvider.credential(currentUser.email, password);
+  try {
+    await reauthenticateWithCredential(currentUser, credential).catch(rethrowAuthError);
+  } catch (error) {
+    throw hasReason(error, 'credentials_invalid') ? new RequestError('password_wrong') : error;
+  }
+}
+
+/** Also signs out. */
+export async function deleteAuthUser(): Promise<void> {
+  const { currentUser } = getFirebase().auth;
+  if (currentUser) await deleteUser(currentUser).catch(rethrowAuthError);
 }
 
 export function signOutAuthUser(): Promise<void> {

@@ -23,15 +23,22 @@ interface AuthState {
   authUserId: string | null | undefined;
   /** True once the server has confirmed that the Auth user has no user document. */
   isUserMissing: boolean;
+  /** True from the deletion of the account until the next sign-in. */
+  isAccountDeleted: boolean;
+  /** Carries the typed address to Forgot password; a route parameter would put it in the URL. */
+  emailDraft: string;
 }
 
 export const useAuthStore = create<AuthState>(() => ({
   authUserId: undefined,
   isUserMissing: false,
+  isAccountDeleted: false,
+  emailDraft: '',
 }));
 
-/** Applies the server's answer about the user document; null means that it does not exist. */
+/** Applies the server's answer about the user document; null means an unfinished sign-up. */
 export function setSessionUser(user: User | null): void {
   useAuthStore.setState({ isUserMissing: user === null });
-  useSessionStore.setState(user ? { user, pendingSignUp: null } : { user });
+  // A null that arrives after `completeSignUp` has returned the user is outdated.
+  if (user) useSessionStore.setState({ user, pendingSignUp: null });
 }

@@ -1,19 +1,29 @@
 import { useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
-import { fetchIsAdmin, signOutAuthUser, subscribeToAuthUserId } from '@/services/auth';
-import { watchUser } from '@/services/users';
+import { fetchIsAdmin, subscribeToAuthUserId } from '@/services/auth';
+import { deleteSharedFiles } from '@/services/deleteSharedFiles';
 import { clearPersistedStores } from '@/store/persistedStore';
 import { queryClient } from '@/store/queryClient';
-import { setSessionUser, useAuthStore, useSessionStore } from '@/store/sessionStore';
+import { useAuthStore, useSessionStore } from '@/store/sessionStore';
+
+import { useUserSync } from './useUserSync';
+
+async function clearPersonalData(): Promise<void> {
+  queryClient.clear();
+  await clearPersistedStores();
+  deleteSharedFiles();
+}
 
 function applyAuthUserId(authUserId: string | null): void {
   const previousUserId = useAuthStore.getState().authUserId ?? useSessionStore.getState().user?.id;
-  if (previousUserId && previousUserId !== authUserId) {
-    void clearPersistedStores();
-    queryClient.clear();
-  }
-  useAuthStore.setState({ authUserId, isUserMissing: false });
+  if (previousUserId && previousUserId !== authUserId) void clearPersonalData();
+  useAuthStore.setState(({ isAccountDeleted }) => ({
+    authUserId,
+    isUserMissing: false,
+    isAccountDeleted: isAccountDeleted && authUserId === null,
+    emailDraft: '',
+  }));
 }
 
 /** Keeps the session stores in step with Firebase Auth and the user document. */
@@ -21,13 +31,7 @@ export function useSessionSync(): void {
   const authUserId = useAuthStore((state) => state.authUserId);
 
   useEffect(() => subscribeToAuthUserId(applyAuthUserId), []);
-
-  useEffect(() => {
-    if (!authUserId) return undefined;
-    return watchUser(authUserId).subscribe(setSessionUser, (error) => {
-      if (error.reason === 'unauthenticated') void signOutAuthUser();
-    });
-  }, [authUserId]);
+  useUserSync();
 
   const { data: isAdmin } = useQuery({
     queryKey: ['isAdmin', authUserId],

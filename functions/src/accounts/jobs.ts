@@ -1,3 +1,4 @@
 import type { Job } from '../core/job';
+import { finishAccountDeletions } from './finishAccountDeletions';
 
-export const accountJobs: Job[] = [];
+export const accountJobs: Job[] = [finishAccountDeletions];

@@ -5,4 +5,6 @@ export type AccountErrorReason =
   | 'password_too_short'
   | 'email_in_use'
   | 'credentials_invalid'
-  | 'account_disabled';
+  | 'password_wrong'
+  | 'account_disabled'
+  | 'deletion_awaits_payout';
