@@ -28,6 +28,7 @@ export function selectStack(name: StackName, host = LOOPBACK_HOST): Stack {
   Object.assign(process.env, {
     VORBOHNE_STACK_URL: stack.appUrl,
     VORBOHNE_STACK_NAME: name,
+    VORBOHNE_RUN_DIRECTORY: path.join(ROOT_DIRECTORY, '.run', `${name}-${stack.ports.app}`),
     FIRESTORE_EMULATOR_HOST: `${LOOPBACK_HOST}:${stack.ports.firestore}`,
     FIREBASE_AUTH_EMULATOR_HOST: `${LOOPBACK_HOST}:${stack.ports.auth}`,
     // firebase-admin probes Google's metadata server unless both of these are set.
@@ -55,6 +56,6 @@ export function getStackName(): StackName {
 
 /** Returns a path in the selected stack's git-ignored directory. */
 export function getRunPath(...segments: string[]): string {
-  const directoryName = `${getStackName()}-${getStack().ports.app}`;
-  return path.join(ROOT_DIRECTORY, '.run', directoryName, ...segments);
+  // `ROOT_DIRECTORY` is wrong inside the bundled functions, so the path comes from the parent.
+  return path.join(process.env.VORBOHNE_RUN_DIRECTORY as string, ...segments);
 }
