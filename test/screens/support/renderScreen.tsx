@@ -1,6 +1,6 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
+import { QueryClientProvider } from '@tanstack/react-query';
 import { renderAsync } from '@testing-library/react-native';
 import type { ComponentType } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
@@ -11,6 +11,7 @@ import { UserContext } from '@/contexts/UserContext';
 import { DEMO_COMPANY } from '@/dev/app/company';
 import { i18n } from '@/locales/i18n';
 import { syncClock } from '@/store/clockStore';
+import { queryClient } from '@/store/queryClient';
 import { useAuthStore, useSessionStore } from '@/store/sessionStore';
 import { buildUser, DEFAULT_NOW } from '@/test/support/builders';
 import type { User } from '@/types/user';
@@ -23,6 +24,13 @@ const SETTINGS = {
   company: DEMO_COMPANY,
 };
 
+// An infinite `gcTime` sets no timer that would keep Jest running.
+const { queries, mutations } = queryClient.getDefaultOptions();
+queryClient.setDefaultOptions({
+  queries: { ...queries, gcTime: Infinity },
+  mutations: { ...mutations, gcTime: Infinity },
+});
+
 interface RenderOptions {
   user?: User | null;
   params?: object;
@@ -34,17 +42,11 @@ export async function renderScreen(
   Screen: ComponentType<any>,
   { user = buildUser(), params, now = DEFAULT_NOW }: RenderOptions = {},
 ) {
+  queryClient.clear();
   syncClock(now);
   useSessionStore.setState({ user });
   useAuthStore.setState({ authUserId: user?.id ?? null });
   await i18n.changeLanguage(user?.language ?? 'en');
-  // An infinite `gcTime` sets no timer that would keep Jest running.
-  const queryClient = new QueryClient({
-    defaultOptions: {
-      queries: { retry: false, gcTime: Infinity },
-      mutations: { gcTime: Infinity },
-    },
-  });
 
   return renderAsync(
     <AppSettingsContext value={SETTINGS}>
