@@ -1,4 +1,4 @@
-import { formatInTimeZone } from 'date-fns-tz/formatInTimeZone';
+import { getTimezoneOffset } from 'date-fns-tz/getTimezoneOffset';
 
 // Instants are epoch milliseconds, dates are "YYYY-MM-DD" and months are "YYYY-MM". Only this
 // module converts between them, and it never reads the device's time zone.
@@ -8,15 +8,17 @@ export const HOUR_MS = 60 * MINUTE_MS;
 export const DAY_MS = 24 * HOUR_MS;
 export const MINUTES_PER_DAY = 24 * 60;
 
-// The offset changes only on a full hour, and one Intl lookup costs more than a day's slots.
-const offsetMsByHour = new Map<number, number>();
+// One Intl lookup costs more than computing a day's slots.
+const offsetMsByDay = new Map<number, number>();
 
 function getOffsetMs(instant: number): number {
-  const hourIndex = Math.floor(instant / HOUR_MS);
-  let offsetMs = offsetMsByHour.get(hourIndex);
+  // EU clocks change at 01:00 UTC, so the offset is constant from then until the next 01:00 UTC.
+  const dayIndex = Math.floor((instant - HOUR_MS) / DAY_MS);
+  let offsetMs = offsetMsByDay.get(dayIndex);
   if (offsetMs === undefined) {
-    offsetMs = Number(formatInTimeZone(instant, 'Europe/Berlin', 'x')) * HOUR_MS;
-    offsetMsByHour.set(hourIndex, offsetMs);
+    // Sampled at noon, because `getTimezoneOffset` is wrong in the hours around a change.
+    offsetMs = getTimezoneOffset('Europe/Berlin', dayIndex * DAY_MS + 12 * HOUR_MS);
+    offsetMsByDay.set(dayIndex, offsetMs);
   }
   return offsetMs;
 }
