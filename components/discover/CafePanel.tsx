@@ -1,26 +1,18 @@
-import {
-  createContext,
-  type ReactElement,
-  type ReactNode,
-  use,
-  useEffect,
-  useMemo,
-  useRef,
-} from 'react';
+import { type ReactElement, type ReactNode, useEffect, useRef } from 'react';
 import { FlatList, type FlatListProps, StyleSheet, View } from 'react-native';
 
 import type { CardContext } from '@/lib/discover/cafeFilters';
 import type { ListedCafe } from '@/lib/discover/cafeList';
-import { useLocale } from '@/locales/useLocale';
 import { layout } from '@/theme/layout';
 
 import { Divider } from '../ui/Divider';
-import { SheetBackground, SheetHandle } from '../ui/sheet/SheetParts';
+import { SheetBackground } from '../ui/sheet/SheetParts';
 import { useBottomSheetLibrary } from '../ui/sheet/useBottomSheetLibrary';
-import { Touchable } from '../ui/Touchable';
 import { CafeRow } from './CafeRow';
-import { LIST_DRAGS_SHEET } from './sheetGestures';
-import { type DiscoverLayout, SHEET_POSITIONS } from './useDiscoverLayout';
+import { DraggableSheet } from './DraggableSheet';
+import { LIST_DRAGS_SHEET } from './platformSettings';
+import { SheetToggle, SheetToggleContext } from './SheetToggle';
+import type { DiscoverLayout } from './useDiscoverLayout';
 
 interface CafePanelProps {
   cafes: ListedCafe[];
@@ -37,13 +29,6 @@ interface CafePanelProps {
   onOpenCafe: (cafeId: string) => void;
 }
 
-// The library takes its handle as a component type, and would remount an inline one on each render.
-const HandleContext = createContext<ReactNode>(null);
-
-function ContextHandle(): ReactNode {
-  return use(HandleContext);
-}
-
 /** The café list: beside the map in a wide window, otherwise in a sheet that can be dragged. */
 export function CafePanel({
   context,
@@ -51,13 +36,8 @@ export function CafePanel({
   onOpenCafe,
   ...props
 }: CafePanelProps): ReactNode {
-  const { t } = useLocale();
   const { isWide, sheetHeights, sheetPosition, setSheetPosition } = screenLayout;
   const library = useBottomSheetLibrary(!isWide && !props.isLoading);
-  const snapPoints = useMemo(
-    () => SHEET_POSITIONS.map((name) => sheetHeights[name]),
-    [sheetHeights],
-  );
 
   const listRef = useRef<Pick<FlatList, 'scrollToOffset'>>(null);
   const setList = (list: Pick<FlatList, 'scrollToOffset'> | null): void => {
@@ -89,22 +69,13 @@ export function CafePanel({
     );
   }
 
-  const isFull = sheetPosition === 'full';
-  const handle = (
-    <Touchable
-      label={t(isFull ? 'discover.collapseList' : 'discover.expandList')}
-      hitSlop={10}
-      onPress={() => setSheetPosition(sheetPosition === 'half' ? 'full' : 'half')}
-    >
-      <SheetHandle />
-    </Touchable>
-  );
-
   if (!library) {
     return (
       <View style={[styles.panel, { right: 0, height: sheetHeights[sheetPosition] }]}>
         <SheetBackground />
-        {handle}
+        <SheetToggleContext value={{ position: sheetPosition, moveSheet: setSheetPosition }}>
+          <SheetToggle />
+        </SheetToggleContext>
         <FlatList ref={setList} {...listProps} />
       </View>
     );
@@ -113,33 +84,16 @@ export function CafePanel({
   // The library lays the list out for the full sheet, whatever its position.
   const hiddenHeight = LIST_DRAGS_SHEET ? 0 : sheetHeights.full - sheetHeights[sheetPosition];
   return (
-    <HandleContext value={handle}>
-      <library.GestureHandlerRootView style={styles.sheetRoot}>
-        <library.BottomSheet
-          accessible={false}
-          accessibilityRole="none"
-          accessibilityLabel={null}
-          index={SHEET_POSITIONS.indexOf(sheetPosition)}
-          snapPoints={snapPoints}
-          animateOnMount={false}
-          enableDynamicSizing={false}
-          enableContentPanningGesture={LIST_DRAGS_SHEET}
-          backgroundComponent={SheetBackground}
-          handleComponent={ContextHandle}
-          onChange={(index) => setSheetPosition(SHEET_POSITIONS[index] ?? 'half')}
-        >
-          <library.BottomSheetFlatList
-            ref={setList}
-            {...listProps}
-            style={{ marginBottom: hiddenHeight }}
-          />
-        </library.BottomSheet>
-      </library.GestureHandlerRootView>
-    </HandleContext>
+    <DraggableSheet library={library} screenLayout={screenLayout}>
+      <library.BottomSheetFlatList
+        ref={setList}
+        {...listProps}
+        style={{ marginBottom: hiddenHeight }}
+      />
+    </DraggableSheet>
   );
 }
 
 const styles = StyleSheet.create({
   panel: { position: 'absolute', left: 0, bottom: 0 },
-  sheetRoot: { position: 'absolute', inset: 0, pointerEvents: 'box-none' },
 });

@@ -27,8 +27,10 @@ function toPin(
   namesCity: boolean,
   t: TFunction,
 ): MapPin {
-  if (card) return { id, lat, lng, kind: 'cafe', label: t('map.cafePin', { name: card.name }) };
-  const label = t('map.clusterPin', { count, city });
+  if (card) return { id, lat, lng, kind: 'cafe', label: t('map.pin', { name: card.name }) };
+  const label = t('map.pin', {
+    name: [t('discover.cafeCount', { count }), city].filter(Boolean).join(', '),
+  });
   return { id, lat, lng, kind: 'cluster', label, count, caption: namesCity ? city : undefined };
 }
 

@@ -9,12 +9,14 @@ import { fitCamera, getPositionAt, MAX_ZOOM, MIN_ZOOM } from './camera';
 /** One café with its card, or a count from the overview for a tile that is not loaded. */
 type MapPoint = CafeCount & { card?: CafeCard };
 
-/** `city` is that of the cluster's largest part. */
-type ClusterTotals = Pick<CafeCount, 'city' | 'count'> & { largestPartCount: number };
+/** `city` is the cluster's main city, and `cityCount` a lower bound for its share of `count`. */
+type ClusterTotals = Pick<CafeCount, 'city' | 'count'> & { cityCount: number };
 
 export type ClusterIndex = Supercluster<MapPoint, ClusterTotals>;
 
-export interface Cluster extends MapPoint {
+export interface Cluster extends Omit<MapPoint, 'city'> {
+  /** Undefined if no city has most of the cafés. */
+  city?: string;
   /** Equal for equal content, so that the map keeps a pin while the index is rebuilt. */
   id: string;
   /** Supercluster's id; undefined for a single point. */
@@ -27,6 +29,7 @@ export type ClusterAction =
   | { type: 'zoomIn'; focus: Focus };
 
 const CLUSTER_RADIUS_POINTS = 48;
+const MAIN_CITY_SHARE = 0.7;
 
 /** If a count's positions fit at this zoom, the tiles around their centre cover them. */
 const SINGLE_CITY_ZOOM = 10;
@@ -47,12 +50,15 @@ export function createClusterIndex(
     maxZoom: MAX_ZOOM,
     radius: CLUSTER_RADIUS_POINTS,
     extent: 256,
-    map: ({ city, count }) => ({ city, count, largestPartCount: count }),
+    map: ({ city, count }) => ({ city, count, cityCount: count }),
     reduce: (totals, part) => {
       totals.count += part.count;
-      if (part.largestPartCount <= totals.largestPartCount) return;
-      totals.city = part.city;
-      totals.largestPartCount = part.largestPartCount;
+      if (part.city === totals.city) {
+        totals.cityCount += part.cityCount;
+      } else if (part.cityCount > totals.cityCount) {
+        totals.city = part.city;
+        totals.cityCount = part.cityCount;
+      }
     },
   });
   return index.load(
@@ -75,11 +81,11 @@ export function getClusters(index: ClusterIndex, camera: Camera, viewport: Viewp
     )
     .map(({ properties, geometry }): Cluster => {
       const [lng = 0, lat = 0] = geometry.coordinates;
-      const { city, count } = properties;
+      const { count } = properties;
       const id = `${count}@${lat.toFixed(5)},${lng.toFixed(5)}`;
-      return 'cluster_id' in properties
-        ? { id, lat, lng, city, count, clusterId: properties.cluster_id }
-        : { ...properties, id: properties.card?.id ?? id };
+      if (!('cluster_id' in properties)) return { ...properties, id: properties.card?.id ?? id };
+      const city = properties.cityCount >= count * MAIN_CITY_SHARE ? properties.city : undefined;
+      return { id, lat, lng, city, count, clusterId: properties.cluster_id };
     });
 }
 

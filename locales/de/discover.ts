@@ -17,7 +17,7 @@ export const discoverTexts: typeof englishTexts = {
     filters: { openNow: 'Geöffnet', offers: 'Angebote', favourites: 'Favoriten' },
     expandList: 'Liste ausklappen',
     collapseList: 'Liste einklappen',
-    noCafeTitle: 'Hier gibt es noch kein Café',
+    noCafeTitle: 'Noch kein Café hier',
     noCafeMessage: 'Dein Lieblingscafé fehlt? Empfiehl es und erhalte Guthaben, wenn es mitmacht.',
     recommend: 'Café empfehlen',
     noMatchTitle: 'Kein Café passt',
@@ -70,16 +70,13 @@ export const discoverTexts: typeof englishTexts = {
   },
   map: {
     label: 'Karte der Cafés',
-    consentMessage:
-      'Die Karte kommt von Yandex. Yandex erhält deine IP-Adresse und den Ausschnitt.',
+    consentMessage: 'Die Karte sendet IP-Adresse und Ausschnitt an Yandex.',
     consent: 'Karte laden',
     failed: 'Die Karte wurde nicht geladen.',
     zoomIn: 'Vergrößern',
     zoomOut: 'Verkleinern',
     device: 'Dein Standort',
-    cafePin: 'Pin: {{name}}',
-    clusterPin_one: 'Pin: {{count}} Café bei {{city}}',
-    clusterPin_other: 'Pin: {{count}} Cafés bei {{city}}',
+    pin: 'Pin: {{name}}',
   },
 };
 

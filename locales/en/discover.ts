@@ -68,16 +68,13 @@ export const discoverTexts = {
   },
   map: {
     label: 'Map of cafés',
-    consentMessage:
-      'The map loads from Yandex, which receives your IP address and the area you view.',
+    consentMessage: 'The map sends your IP address and the area shown to Yandex.',
     consent: 'Show map',
     failed: 'The map did not load.',
     zoomIn: 'Zoom in',
     zoomOut: 'Zoom out',
     device: 'Your location',
-    cafePin: 'Pin: {{name}}',
-    clusterPin_one: 'Pin: {{count}} café around {{city}}',
-    clusterPin_other: 'Pin: {{count}} cafés around {{city}}',
+    pin: 'Pin: {{name}}',
   },
 };
 

@@ -4,7 +4,7 @@ import { Keyboard, StyleSheet, type TextInput, View } from 'react-native';
 
 import { CartBar } from '@/components/cart/CartBar';
 import { CafePanel } from '@/components/discover/CafePanel';
-import { HIDDEN_STYLE } from '@/components/discover/hiddenStyle';
+import { HIDDEN_STYLE } from '@/components/discover/platformSettings';
 import { SharedSpotSheet } from '@/components/discover/SharedSpotSheet';
 import { useDiscoverLayout } from '@/components/discover/useDiscoverLayout';
 import { getNoticeInset, MapView } from '@/components/map/MapView';

@@ -4,7 +4,7 @@ import { type Town, TOWNS } from './towns';
 
 const MIN_DISTRICT_ZOOM = 11;
 const LABEL_WIDTH = 200;
-const LABEL_SPACING = 22;
+const LABEL_SPACING = 10;
 const CHARACTER_WIDTH = 8;
 
 /** Beneath the town's position, which a pin often covers. */
