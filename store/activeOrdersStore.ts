@@ -4,6 +4,7 @@ import { type Order, orderSchema } from '@/types/order';
 
 import { settleOrderRequest } from './orderRequestStore';
 import { createPersistedStore } from './persistedStore';
+import { useSessionStore } from './sessionStore';
 
 const MAX_ENDED_ORDERS = 5;
 
@@ -32,6 +33,8 @@ export function findSavedOrder(
 
 /** Saves a copy from a listener or a callable unless a newer one is saved. Returns the newer. */
 export function saveOrder(order: Order): Order {
+  // A reply can arrive after sign-out, and the next user must not see its code.
+  if (order.customerId !== useSessionStore.getState().user?.id) return order;
   const state = useActiveOrdersStore.getState();
   const savedOrder = findSavedOrder(state, ({ id }) => id === order.id);
   if (savedOrder && savedOrder.revision >= order.revision) return savedOrder;

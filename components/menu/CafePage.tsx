@@ -164,9 +164,12 @@ export function CafePage({
         ListFooterComponent={<View style={styles.footer}>{footer}</View>}
       />
       {!!bottomBar && (
-        <View style={[styles.bottomBar, { paddingBottom: bottomInset }]}>
-          <Gradient colors={[colors.pageTransparent, colors.page]} direction="vertical" />
-          {bottomBar}
+        <View style={styles.bottomArea}>
+          <View style={styles.bottomBar}>
+            <Gradient colors={[colors.pageTransparent, colors.page]} direction="vertical" />
+            {bottomBar}
+          </View>
+          <View style={[styles.bottomInset, { height: bottomInset }]} />
         </View>
       )}
     </View>
@@ -186,11 +189,10 @@ const styles = StyleSheet.create({
   firstHeading: { paddingHorizontal: layout.gutter, paddingTop: spacing.sm },
   heading: { paddingHorizontal: layout.gutter, paddingTop: spacing.xxl },
   footer: { paddingHorizontal: layout.gutter, paddingTop: spacing.xxl },
+  bottomArea: { position: 'absolute', left: 0, right: 0, bottom: 0, pointerEvents: 'box-none' },
+  bottomInset: { backgroundColor: colors.page },
   bottomBar: {
-    position: 'absolute',
-    left: 0,
-    right: 0,
-    bottom: 0,
+    zIndex: 1,
     paddingTop: spacing.lg,
     paddingHorizontal: layout.gutter,
     pointerEvents: 'box-none',

@@ -1,6 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 
+import { hasReason } from '@/lib/api/requestError';
 import { quoteCheckout } from '@/services/checkout';
 import { setCartPromoCode } from '@/store/cartStore';
 import { queryClient } from '@/store/queryClient';
@@ -35,7 +36,7 @@ export function usePromoCodeInput(cafeId: string): PromoCodeInput {
     text,
     isApplying: isPending,
     error,
-    isUnchecked: hasText && !error,
+    isUnchecked: hasText && (!error || hasReason(error, 'unreachable')),
     changeText: (nextText) => {
       setText(nextText);
       reset();
