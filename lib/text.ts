@@ -1,8 +1,13 @@
 const UMLAUT_SPELLINGS: Record<string, string> = { ä: 'ae', ö: 'oe', ü: 'ue', ß: 'ss' };
 
+/** A length limit can cut an emoji in half, and Firestore rejects the remainder as invalid UTF-8. */
+export function removeLoneSurrogates(text: string): string {
+  return text.replace(/\p{Surrogate}/gu, '');
+}
+
 /** Trims the text and reduces each run of whitespace and control characters to one space. */
 export function collapseWhitespace(text: string): string {
-  return text
+  return removeLoneSurrogates(text)
     .normalize('NFC')
     .replace(/[\s\p{Cc}\u200b]+/gu, ' ')
     .trim();

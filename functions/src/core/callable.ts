@@ -2,6 +2,7 @@ import type { z } from 'zod/v3';
 
 import type { CallableName, CallableResponse } from '@/lib/api/callables';
 import { RequestError } from '@/lib/api/requestError';
+import { removeLoneSurrogates } from '@/lib/text';
 import { isErrorReason } from '@/locales/errorText';
 
 import type { Caller } from './authorization';
@@ -28,6 +29,12 @@ function toRequestError({ issues: [issue] }: z.ZodError): RequestError {
   return new RequestError(reason, { field: issue?.path.join('.') ?? '' });
 }
 
+function sanitizeStrings(data: unknown): unknown {
+  return JSON.parse(JSON.stringify(data ?? null), (_key, value: unknown) =>
+    typeof value === 'string' ? removeLoneSurrogates(value) : value,
+  );
+}
+
 /** Every callable authenticates, authorizes and parses before its handler runs. */
 export function defineCallable<Principal, Request, Response>({
   schema,
@@ -37,7 +44,7 @@ export function defineCallable<Principal, Request, Response>({
   return async (context, caller, data) => {
     if (!caller) throw new RequestError('unauthenticated');
     const principal = await authorize(context, caller);
-    const parsed = schema.safeParse(data);
+    const parsed = schema.safeParse(sanitizeStrings(data));
     if (!parsed.success) throw toRequestError(parsed.error);
     return handle(context, principal, parsed.data);
   };

@@ -13,3 +13,7 @@ test.each(['München', 'Muenchen', 'MUNCHEN'])(
   'toSearchKey ignores the umlaut spelling of %j',
   (text) => expect(toSearchKey(text)).toBe('munchen'),
 );
+
+test('collapseWhitespace drops half an emoji and keeps a whole one', () => {
+  expect(collapseWhitespace('Danke 🥐 \ud83e')).toBe('Danke 🥐');
+});
