@@ -22,11 +22,15 @@ function getAuthProjectUrl(projectId: string): string {
   return `${getStack().authUrl}/emulator/v1/projects/${projectId}`;
 }
 
+export async function clearFirestore(projectId: string): Promise<void> {
+  const projectUrl = `${getStack().firestoreUrl}/emulator/v1/projects/${projectId}`;
+  await requestJson('DELETE', `${projectUrl}/databases/(default)/documents`);
+}
+
 /** Deletes all documents and Auth users of a project. */
 export async function clearProject(projectId: string): Promise<void> {
-  const firestoreProjectUrl = `${getStack().firestoreUrl}/emulator/v1/projects/${projectId}`;
   await Promise.all([
-    requestJson('DELETE', `${firestoreProjectUrl}/databases/(default)/documents`),
+    clearFirestore(projectId),
     requestJson('DELETE', `${getAuthProjectUrl(projectId)}/accounts`),
   ]);
 }

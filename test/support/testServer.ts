@@ -59,11 +59,11 @@ export async function startTestServer() {
   };
 }
 
-/** Gives a Jest file a server that is reset before each test. Use it in tests and hooks only. */
-export function setUpTestServer(): TestServer {
+/** Gives a Jest file its own server. Its members exist only inside tests and hooks. */
+export function setUpTestServer({ resetsBeforeEach = true } = {}): TestServer {
   const server = {} as TestServer;
   beforeAll(async () => void Object.assign(server, await startTestServer()));
-  beforeEach(() => server.reset());
+  if (resetsBeforeEach) beforeEach(() => server.reset());
   afterAll(async () => {
     await recordIndexUsage(server.projectId);
     await server.stop();
