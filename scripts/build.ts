@@ -9,7 +9,7 @@ function exportApp(platforms: string[], outputDirectory: string): Promise<void> 
   const platformArgs = platforms.flatMap((platform) => ['--platform', platform]);
   return runProcess(
     getBinaryPath('expo'),
-    ['export', ...platformArgs, '--output-dir', outputDirectory],
+    ['export', ...platformArgs, '--source-maps', '--output-dir', outputDirectory],
     {
       cwd: ROOT_DIRECTORY,
       env: { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },

@@ -22,7 +22,12 @@ const COLLECTION_NAMES = Object.keys(COLLECTION_TABLE) as CollectionName[];
 const { server, clients } = setUpRules();
 
 function describeCollection(name: CollectionName) {
-  const { parentId = '', id = 'record-1', data = { value: 1 }, ownerField } = COLLECTION_TABLE[name];
+  const {
+    parentId = '',
+    id = 'record-1',
+    data = { value: 1 },
+    ownerField,
+  } = COLLECTION_TABLE[name];
   const pathEntry = collectionPaths[name];
   const path = typeof pathEntry === 'string' ? pathEntry : pathEntry(parentId);
   const ownerFilters = ownerField ? [where(ownerField, '==', data[ownerField])] : [];
@@ -71,6 +76,8 @@ const READABLE_NAMES = COLLECTION_NAMES.filter(
 
 test.each(READABLE_NAMES)('%s allows nothing once the reader is deleted', async (name) => {
   const readers = COLLECTION_TABLE[name].allowed.get ?? [];
-  await Promise.all(readers.map((reader) => server.db.doc(`users/${CALLERS[reader]?.id}`).delete()));
+  await Promise.all(
+    readers.map((reader) => server.db.doc(`users/${CALLERS[reader]?.id}`).delete()),
+  );
   expect(await listPermissions(name, readers)).toEqual([]);
 });

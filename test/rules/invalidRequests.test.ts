@@ -6,7 +6,7 @@ import { CALLABLE_TABLE } from './support/callableTable';
 import { CALLERS } from './support/principals';
 import { setUpScenario } from './support/setUpScenario';
 
-const { server, scenario } = setUpScenario();
+const { server, scenario, restoreScenario } = setUpScenario();
 
 // `{}` is the valid request of a callable without parameters.
 const RANDOM_REQUESTS = fc
@@ -43,7 +43,8 @@ describe.each(CALLABLE_TABLE)('$name', ({ name, allowed, buildRequest }) => {
     );
     const internalErrors: unknown[] = [];
     for (const request of requests) {
-      await send(request).catch((error) => {
+      // An accepted request changes the records, which could make later ones fail too early.
+      await send(request).then(restoreScenario, (error) => {
         if (!(error instanceof RequestError)) internalErrors.push({ request, error });
       });
     }

@@ -27,26 +27,56 @@ const PROMOTION_TERMS = {
 
 /** For each callable: who may make the call, and a request that succeeds for them. */
 export const CALLABLE_TABLE = [
-  createRow('completeSignUp', USERS, () => ({ displayName: 'Mia', role: 'customer', language: 'de' })),
+  createRow('completeSignUp', USERS, () => ({
+    displayName: 'Mia',
+    role: 'customer',
+    language: 'de',
+  })),
   createRow('exportAccountData', USERS, () => ({})),
   createRow('previewAccountDeletion', USERS, () => ({})),
   // The owner's open payout blocks their deletion.
   createRow('deleteAccount', ['otherCustomer', 'admin', ...OPERATORS], () => ({ confirmed: true })),
 
-  createRow('searchPlaces', USERS, () => ({ query: 'Leipzig', citiesOnly: false, near: { lat: 51.3, lng: 12.4 } })),
+  createRow('searchPlaces', USERS, () => ({
+    query: 'Leipzig',
+    citiesOnly: false,
+    near: { lat: 51.3, lng: 12.4 },
+  })),
   createRow('findCityAt', USERS, () => ({ lat: 51.3, lng: 12.4 })),
 
   createRow('quoteCheckout', CUSTOMERS, () => ({ cafeId, promoCode: 'MORGEN10' })),
   createRow('placeOrder', CUSTOMERS, () => buildOrderRequest()),
-  createRow('createPayPalOrder', ['owner'], ({ unpaidOrder }) => ({ orderId: unpaidOrder.id, platform: 'web' })),
-  createRow('capturePayPalOrder', ['owner'], ({ approvedOrder }) => ({ orderId: approvedOrder.id })),
-  createRow('acceptPickupSlot', ['owner'], ({ unpaidOrder }) => ({ orderId: unpaidOrder.id, pickupAt: toInstant('08:30') })),
+  createRow('createPayPalOrder', ['owner'], ({ unpaidOrder }) => ({
+    orderId: unpaidOrder.id,
+    platform: 'web',
+  })),
+  createRow('capturePayPalOrder', ['owner'], ({ approvedOrder }) => ({
+    orderId: approvedOrder.id,
+  })),
+  createRow('acceptPickupSlot', ['owner'], ({ unpaidOrder }) => ({
+    orderId: unpaidOrder.id,
+    pickupAt: toInstant('08:30'),
+  })),
   createRow('cancelOrder', ['owner'], ({ unpaidOrder }) => ({ orderId: unpaidOrder.id })),
-  createRow('submitReview', ['owner'], ({ collectedOrder }) => ({ orderId: collectedOrder.id, stars: 5, text: 'Good' })),
+  createRow('submitReview', ['owner'], ({ collectedOrder }) => ({
+    orderId: collectedOrder.id,
+    stars: 5,
+    text: 'Good',
+  })),
 
-  createRow('advanceOrder', ['operator'], ({ paidOrder }) => ({ orderId: paidOrder.id, status: 'preparing' })),
-  createRow('collectOrder', ['operator'], ({ paidOrder }) => ({ code: paidOrder.pickupCode ?? '', markReady: true })),
-  createRow('rejectOrder', ['operator'], ({ paidOrder }) => ({ orderId: paidOrder.id, reason: 'sold_out', message: '' })),
+  createRow('advanceOrder', ['operator'], ({ paidOrder }) => ({
+    orderId: paidOrder.id,
+    status: 'preparing',
+  })),
+  createRow('collectOrder', ['operator'], ({ paidOrder }) => ({
+    code: paidOrder.pickupCode ?? '',
+    markReady: true,
+  })),
+  createRow('rejectOrder', ['operator'], ({ paidOrder }) => ({
+    orderId: paidOrder.id,
+    reason: 'sold_out',
+    message: '',
+  })),
   createRow('setAcceptingOrders', OPERATORS, () => ({ acceptingOrders: true })),
   createRow('setBusy', OPERATORS, () => ({ minutes: 15 })),
 
@@ -85,15 +115,30 @@ export const CALLABLE_TABLE = [
     note: 'Ask for the owner',
     expectedRewardCents: 1000,
   })),
-  createRow('requestPayout', CUSTOMERS, () => ({ requestId: 'request-2', amountCents: 1000, receiverEmail: 'mia@example.org' })),
+  createRow('requestPayout', CUSTOMERS, () => ({
+    requestId: 'request-2',
+    amountCents: 1000,
+    receiverEmail: 'mia@example.org',
+  })),
   createRow('cancelPayout', ['owner'], ({ payoutId }) => ({ payoutId })),
 
   createRow('decidePayout', ['admin'], ({ payoutId }) => ({ payoutId, status: 'rejected' })),
-  createRow('setLeadStatus', ['admin'], ({ leadId }) => ({ leadId, status: 'joined', cafeId: null })),
+  createRow('setLeadStatus', ['admin'], ({ leadId }) => ({
+    leadId,
+    status: 'joined',
+    cafeId: null,
+  })),
   createRow('findLeadMatches', ['admin'], ({ leadId }) => ({ leadId, cafeName: 'Linden' })),
   createRow('setReferralReward', ['admin'], () => ({ rewardCents: 1500 })),
-  createRow('refundOrder', ['admin'], ({ collectedOrder }) => ({ orderId: collectedOrder.id, message: '' })),
+  createRow('refundOrder', ['admin'], ({ collectedOrder }) => ({
+    orderId: collectedOrder.id,
+    message: '',
+  })),
   createRow('retryRefund', ['admin'], ({ paidOrder }) => ({ orderId: paidOrder.id })),
   createRow('setCafeSuspended', ['admin'], () => ({ cafeId: 'cafe-2', suspended: true })),
-  createRow('settleStatement', ['admin'], () => ({ cafeId, month: '2026-12', expectedPayoutCents: 0 })),
+  createRow('settleStatement', ['admin'], () => ({
+    cafeId,
+    month: '2026-12',
+    expectedPayoutCents: 0,
+  })),
 ];

@@ -43,7 +43,13 @@ export const COLLECTION_TABLE: Record<keyof typeof collectionPaths, CollectionRo
     id: 'token-1',
     data: { userId, token: 'token-1', platform: 'ios' },
     ownerField: 'userId',
-    allowed: { get: ['owner'], listOwn: ['owner'], create: ['owner'], update: ['owner'], delete: ['owner'] },
+    allowed: {
+      get: ['owner'],
+      listOwn: ['owner'],
+      create: ['owner'],
+      update: ['owner'],
+      delete: ['owner'],
+    },
   },
   accountDeletions: { id: userId, data: { userId }, allowed: {} },
 

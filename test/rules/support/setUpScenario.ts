@@ -49,14 +49,16 @@ export function setUpScenario() {
   const scenario = {} as Scenario;
   let documents: DocumentEntry[];
 
+  async function restoreScenario() {
+    await clearFirestore(server.projectId);
+    await writeDocuments(server.db, documents);
+  }
+
   beforeAll(async () => {
     Object.assign(scenario, await createScenario(server));
     documents = await readAllDocuments(server.db);
   });
-  beforeEach(async () => {
-    await clearFirestore(server.projectId);
-    await writeDocuments(server.db, documents);
-  });
+  beforeEach(restoreScenario);
 
-  return { server, scenario };
+  return { server, scenario, restoreScenario };
 }

@@ -20,8 +20,12 @@ async function writeKeychainEntry(key: string, value: string) {
 beforeEach(() => {
   keychain.clear();
   jest.mocked(SecureStore.setItemAsync).mockImplementation(writeKeychainEntry);
-  jest.mocked(SecureStore.getItemAsync).mockImplementation(async (key) => keychain.get(key) ?? null);
-  jest.mocked(SecureStore.deleteItemAsync).mockImplementation(async (key) => void keychain.delete(key));
+  jest
+    .mocked(SecureStore.getItemAsync)
+    .mockImplementation(async (key) => keychain.get(key) ?? null);
+  jest
+    .mocked(SecureStore.deleteItemAsync)
+    .mockImplementation(async (key) => void keychain.delete(key));
 });
 
 test.each([
@@ -58,7 +62,12 @@ describe('Firebase Auth without a network', () => {
       refreshToken: 'r'.repeat(800),
       expirationTime: Date.now() + 3_600_000,
     };
-    const authUser = { uid: 'customer-1', emailVerified: false, isAnonymous: false, stsTokenManager };
+    const authUser = {
+      uid: 'customer-1',
+      emailVerified: false,
+      isAnonymous: false,
+      stsTokenManager,
+    };
     await secureStorage.setItem(KEY, JSON.stringify(authUser));
     globalThis.fetch = jest.fn().mockRejectedValue(new TypeError('Network request failed'));
     const app = initializeApp({ apiKey: 'demo-api-key' });

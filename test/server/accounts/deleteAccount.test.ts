@@ -5,6 +5,8 @@ import { readAllDocuments } from '@/test/support/readAllDocuments';
 import type { TestCaller } from '@/test/support/testProject';
 import { setUpTestServer } from '@/test/support/testServer';
 
+jest.mock('firebase-functions/logger');
+
 const ADMIN = { id: 'admin-1', isAdmin: true };
 
 const server = setUpTestServer();
@@ -62,7 +64,10 @@ async function createCustomerActivity() {
   await server.call(ADMIN, 'refundOrder', { orderId: refundedOrder.id, message: note });
   await earnReward('Lindenhof');
   await earnReward('Sonnenkorn');
-  await server.call(ADMIN, 'decidePayout', { payoutId: (await requestPayout()).id, status: 'rejected' });
+  await server.call(ADMIN, 'decidePayout', {
+    payoutId: (await requestPayout()).id,
+    status: 'rejected',
+  });
   await flow.createPaidOrder({ note, creditCents: 200 });
   await flow.startPayment({ note });
   await server.db.doc('pushTokens/token-1').set({ userId: CUSTOMER.id, token: 'token-1' });
@@ -118,7 +123,9 @@ describe('a customer', () => {
   test('waits for a payout that is under way', async () => {
     await earnReward('Lindenhof');
     const { id: payoutId } = await requestPayout();
-    await expect(deleteAccount(CUSTOMER)).rejects.toMatchObject({ reason: 'deletion_awaits_payout' });
+    await expect(deleteAccount(CUSTOMER)).rejects.toMatchObject({
+      reason: 'deletion_awaits_payout',
+    });
     await server.call(CUSTOMER, 'cancelPayout', { payoutId });
     await expect(deleteAccount(CUSTOMER)).resolves.toBeNull();
   });
@@ -157,7 +164,9 @@ describe('a customer', () => {
   test('the job deletes the Auth user if the app did not', async () => {
     await deleteAccount(CUSTOMER);
     await runDeletionJob();
-    await expect(server.auth.getUser(CUSTOMER.id)).rejects.toMatchObject({ code: 'auth/user-not-found' });
+    await expect(server.auth.getUser(CUSTOMER.id)).rejects.toMatchObject({
+      code: 'auth/user-not-found',
+    });
   });
 
   test('the old token cannot sign up again after the job', async () => {
