@@ -30,7 +30,7 @@ export const orderTexts: typeof englishTexts = {
     },
     cancelled: { title: 'Bestellung storniert', body: '{{reason}}.' },
     refunded: {
-      title: 'Deine Erstattung ist unterwegs',
+      title: 'Deine Bestellung wird erstattet',
       body: '{{reason}}. Du bekommst {{totalCents, euros}} zurück.',
     },
     refund_completed: {

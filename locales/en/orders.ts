@@ -22,7 +22,7 @@ export const orderTexts = {
     collected: { title: 'Order collected', body: 'Enjoy! How was {{cafeName}}? Rate your order.' },
     cancelled: { title: 'Order cancelled', body: '{{reason}}.' },
     refunded: {
-      title: 'Your refund is on its way',
+      title: 'Your order is being refunded',
       body: '{{reason}}. You get {{totalCents, euros}} back.',
     },
     refund_completed: {

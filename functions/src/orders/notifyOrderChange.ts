@@ -10,7 +10,7 @@ import { buildConfirmationMail } from './confirmationMail';
 type OrderEvent = keyof typeof orderTexts.orderPush;
 
 function getOrderEvent(before: Order, after: Order): OrderEvent | null {
-  if (!before.refund && after.refund) return 'refunded';
+  if (!before.refund && after.refund) return after.totalCents > 0 ? 'refunded' : 'cancelled';
   if (after.status !== before.status && after.status !== 'pending_payment') return after.status;
   if (after.notCollectedAt !== before.notCollectedAt) return 'not_collected';
   if (after.refund?.state !== before.refund?.state) return 'refund_completed';

@@ -1,4 +1,3 @@
-import { createRange } from '@/lib/arrays';
 import { MAX_ORDER_LINES, MAX_ORDER_NOTE_LENGTH, MAX_UNPAID_ORDERS } from '@/lib/orderLimits';
 import { buildOrderLines } from '@/test/support/builders';
 import { buildOrderRequest, collectOutcomes, CUSTOMER, toInstant } from '@/test/support/orderFlow';
@@ -112,7 +111,7 @@ describe('bad input', () => {
 });
 
 test('concurrent checkouts cannot exceed the limit of unpaid orders', async () => {
-  for (const _ of createRange(MAX_UNPAID_ORDERS - 1)) await flow.placeOrder();
+  for (let count = 1; count < MAX_UNPAID_ORDERS; count++) await flow.placeOrder();
   expect(await collectOutcomes([flow.placeOrder(), flow.placeOrder()])).toEqual([
     'ok',
     'too_many_unpaid_orders',

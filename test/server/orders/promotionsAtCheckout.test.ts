@@ -175,6 +175,11 @@ describe('€5 off €3.20', () => {
     expect(server.paypal.getOperations()).toEqual([]);
   });
 
+  test('promises no money back when it is rejected', async () => {
+    await flow.rejectOrder(await placeFreeOrder());
+    expect(server.pushes.at(-1)?.body).toBe('An item is sold out.');
+  });
+
   test('is rejected without PayPal', async () => {
     expect((await flow.rejectOrder(await placeFreeOrder())).refund?.state).toBe('completed');
     expect(server.paypal.getOperations()).toEqual([]);
