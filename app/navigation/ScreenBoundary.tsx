@@ -1,18 +1,11 @@
 import { reloadAppAsync } from 'expo';
-import {
-  Component,
-  type PropsWithChildren,
-  type ReactElement,
-  type ReactNode,
-  Suspense,
-} from 'react';
+import { Component, type PropsWithChildren, type ReactElement, type ReactNode } from 'react';
 
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
-import { RowsSkeleton } from '@/components/ui/Skeleton';
 import { useLocale } from '@/locales/useLocale';
 
-function ScreenError(): ReactNode {
+export function ScreenError(): ReactNode {
   const { t } = useLocale();
   return (
     <Screen>
@@ -27,7 +20,7 @@ function ScreenError(): ReactNode {
   );
 }
 
-/** Confines a render error, or a chunk that fails to load, to its screen. */
+/** Confines a render error to its screen. */
 class ScreenErrorBoundary extends Component<PropsWithChildren, { hasFailed: boolean }> {
   override state = { hasFailed: false };
 
@@ -41,14 +34,5 @@ class ScreenErrorBoundary extends Component<PropsWithChildren, { hasFailed: bool
 }
 
 export function renderScreenBoundary({ children }: PropsWithChildren): ReactElement {
-  const fallback = (
-    <Screen header="large">
-      <RowsSkeleton />
-    </Screen>
-  );
-  return (
-    <ScreenErrorBoundary>
-      <Suspense fallback={fallback}>{children}</Suspense>
-    </ScreenErrorBoundary>
-  );
+  return <ScreenErrorBoundary>{children}</ScreenErrorBoundary>;
 }

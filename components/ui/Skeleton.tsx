@@ -1,45 +1,21 @@
-import { type ReactNode, useEffect, useState } from 'react';
-import { Animated, type DimensionValue, View } from 'react-native';
+import type { ReactNode } from 'react';
+import { type DimensionValue, View } from 'react-native';
 
 import { createRange } from '@/lib/arrays';
 import { useLocale } from '@/locales/useLocale';
 import { colors } from '@/theme/colors';
 import { radii, spacing } from '@/theme/layout';
 
-import { isMotionReduced, USE_NATIVE_DRIVER } from './motion';
+import { Pulse } from './Pulse';
 import { Column, Row } from './Stack';
-
-const PULSE_MS = 700;
 
 /** Pulses the `SkeletonBlock`s inside it and reads as "Loading". */
 export function Skeleton({ children }: { children: ReactNode }): ReactNode {
   const { t } = useLocale();
-  const [opacity] = useState(() => new Animated.Value(1));
-
-  useEffect(() => {
-    if (isMotionReduced()) return undefined;
-    const steps = [0.45, 1].map((toValue) =>
-      Animated.timing(opacity, {
-        toValue,
-        duration: PULSE_MS,
-        useNativeDriver: USE_NATIVE_DRIVER,
-        isInteraction: false,
-      }),
-    );
-    const pulse = Animated.loop(Animated.sequence(steps));
-    pulse.start();
-    return () => pulse.stop();
-  }, [opacity]);
-
   return (
-    <Animated.View
-      accessible
-      role="progressbar"
-      aria-label={t('kit.loading')}
-      style={{ opacity, gap: spacing.lg }}
-    >
+    <Pulse accessible role="progressbar" aria-label={t('kit.loading')} style={{ gap: spacing.lg }}>
       {children}
-    </Animated.View>
+    </Pulse>
   );
 }
 

@@ -3,6 +3,9 @@ import { AccessibilityInfo, Platform } from 'react-native';
 /** react-native-web has no native animation driver. */
 export const USE_NATIVE_DRIVER = Platform.OS !== 'web';
 
+export const PULSE_MS = 700;
+export const PULSE_MIN_OPACITY = 0.45;
+
 let isReduced = false;
 
 function setReduced(value: boolean): void {
