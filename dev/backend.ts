@@ -5,6 +5,7 @@ import * as esbuild from 'esbuild';
 
 import functionsPackage from '@/functions/package.json';
 import type { ServerContext } from '@/functions/src/core/context';
+import { CommandError } from '@/scripts/command';
 import { getFunctionsBuildOptions } from '@/scripts/functionsBundle';
 import { connectAdminClients } from '@/test/emulator/adminClients';
 import { requestJson } from '@/test/emulator/emulatorApi';
@@ -37,6 +38,10 @@ export async function startBackend(stack: Stack): Promise<esbuild.BuildContext> 
   const bundler = await bundleFunctions();
   await startStandInHost(stack, connectAdminClients(PROJECT_ID).db);
   await startEmulators(stack, { withFunctions: true });
+  // The CLI reports that it is ready even if the functions failed to load.
+  await requestJson('POST', `${stack.functionsUrl}/emptyCallable`, { data: null }).catch(() => {
+    throw new CommandError(`The functions did not load. See ${getRunPath('emulators.log')}`);
+  });
   return bundler;
 }
 

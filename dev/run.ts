@@ -3,7 +3,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 
 import { CommandError, runCommand } from '@/scripts/command';
 import { getRunPath, selectStack } from '@/test/emulator/environment';
-import { startExpo } from '@/test/emulator/expo';
+import { prebuildWebBundle, startExpo } from '@/test/emulator/expo';
 import { requireEmulatorTools, requireFreePorts } from '@/test/emulator/prerequisites';
 import { LOOPBACK_HOST, type Stack } from '@/test/emulator/stack';
 
@@ -24,6 +24,19 @@ function findLanAddress(): string {
 function parseHost(args: string[]): string {
   if (args.some((arg) => arg !== '--lan')) throw new CommandError('Usage: npm run dev [-- --lan]');
   return args.length > 0 ? findLanAddress() : LOOPBACK_HOST;
+}
+
+async function startServer(stack: Stack): Promise<void> {
+  console.log('Starting the emulators and stand-ins…');
+  const functionsBundler = await startBackend(stack);
+  await loadDemoData(connectToBackend(), console.log);
+  await functionsBundler.watch();
+}
+
+async function startApp(stack: Stack): Promise<void> {
+  console.log('Starting Expo and bundling the app…');
+  await startExpo(stack);
+  await prebuildWebBundle(stack);
 }
 
 function printRow(label: string, value: string): void {
@@ -52,11 +65,7 @@ runCommand(async () => {
   const stack = selectStack('dev', parseHost(process.argv.slice(2)));
   requireEmulatorTools();
   await requireFreePorts(stack);
-  console.log('Starting the emulators and stand-ins…');
-  const functionsBundler = await startBackend(stack);
-  console.log('Starting Expo and loading the demo data…');
-  await Promise.all([startExpo(stack), loadDemoData(connectToBackend(), console.log)]);
-  await functionsBundler.watch();
+  await Promise.all([startServer(stack), startApp(stack)]);
   printSummary(stack);
   await runScheduleTicker();
 });

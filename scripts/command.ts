@@ -38,6 +38,7 @@ export function runCommand(main: () => Promise<void>): void {
   for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP'] as const) {
     process.on(signal, () => void exitCommand(128 + constants.signals[signal]));
   }
+  process.on('uncaughtException', failCommand);
   main().then(() => exitCommand(0), failCommand);
 }
 

@@ -33,14 +33,14 @@ function readSourcePaths(mapPath: string): string[] {
 }
 
 describe.each([
-  ['dist/web', 'app/start.tsx'],
-  ['dist/native/_expo/static/js/ios', 'app/start.tsx'],
-  ['dist/native/_expo/static/js/android', 'app/start.tsx'],
-  ['functions/dist', 'functions/src/createFunctions.ts'],
-])('%s', (directory, expectedSource) => {
+  { directory: 'dist/web', mapDirectory: 'dist/web-source-maps' },
+  { directory: 'dist/native/_expo/static/js/ios' },
+  { directory: 'dist/native/_expo/static/js/android' },
+  { directory: 'functions/dist' },
+])('$directory', ({ directory, mapDirectory = directory }) => {
   test('has no module from dev/ or test/', () => {
-    const sourcePaths = listFiles(directory, /\.map$/).flatMap(readSourcePaths);
-    expect(sourcePaths).toContain(expectedSource);
+    const sourcePaths = listFiles(mapDirectory, /\.map$/).flatMap(readSourcePaths);
+    expect(sourcePaths).toContain('lib/pricing.ts');
     expect(sourcePaths.filter((sourcePath) => /^(dev|test)\//.test(sourcePath))).toEqual([]);
   });
 

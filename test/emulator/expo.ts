@@ -1,4 +1,7 @@
+import { once } from 'node:events';
+import { get } from 'node:http';
 import path from 'node:path';
+import { finished } from 'node:stream/promises';
 
 import { getBinaryPath, runProcess } from '@/scripts/command';
 
@@ -25,6 +28,15 @@ export async function startExpo(stack: Stack): Promise<void> {
       NODE_OPTIONS: '--dns-result-order=ipv4first',
     },
   });
+}
+
+/** Requests the web bundle once, so that the first visit does not wait on a blank page. */
+export async function prebuildWebBundle({ appUrl }: Stack): Promise<void> {
+  const html = await (await fetch(appUrl)).text();
+  const bundlePath = /<script src="([^"]+\.bundle[^"]*)"/.exec(html)?.[1];
+  // `fetch` would give up after five minutes, which a cold build on a slow machine can exceed.
+  const [response] = await once(get(`${appUrl}${bundlePath}`), 'response');
+  await finished(response.resume());
 }
 
 /** Builds the dev entry for the web in production mode. */
