@@ -1,9 +1,11 @@
-import { orderBy, query, where } from 'firebase/firestore';
+import { average, count, getAggregateFromServer, orderBy, query, where } from 'firebase/firestore';
 
+import { getBerlinInstant } from '@/lib/berlinTime';
 import { collectionPaths } from '@/lib/collectionPaths';
-import type { DailyTotals } from '@/types/statistics';
+import type { DailyTotals, PeriodRating } from '@/types/statistics';
 
 import { getCollection } from './firebase/documents';
+import { rethrowFirestoreError } from './firebase/firestoreError';
 import { type LiveQuery, watchDocuments } from './firebase/liveQuery';
 
 /** The days with orders from `startDate` to `endDate` inclusive, oldest first. */
@@ -22,4 +24,17 @@ export function watchDailyTotals(
       orderBy('date'),
     ),
   );
+}
+
+/** An aggregate query, which costs one read for every 1,000 reviews. */
+export async function fetchRatingSince(cafeId: string, startDate: string): Promise<PeriodRating> {
+  const reviews = query(
+    getCollection(collectionPaths.publicReviews(cafeId)),
+    where('createdAt', '>=', getBerlinInstant(startDate)),
+  );
+  const snapshot = await getAggregateFromServer(reviews, {
+    reviewCount: count(),
+    averageStars: average('stars'),
+  }).catch(rethrowFirestoreError);
+  return snapshot.data();
 }

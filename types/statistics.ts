@@ -25,6 +25,12 @@ export type DailyTotals = {
   hours: Record<string, number>;
 };
 
+export interface PeriodRating {
+  reviewCount: number;
+  /** Null without reviews. */
+  averageStars: number | null;
+}
+
 /** What a café earned in one Berlin month: revenue plus the discounts that the platform funds. */
 export type MonthlyEarnings = { month: string; orderCount: number; earnedCents: number };
 

@@ -23,7 +23,7 @@ export function RefundProgress({ refund }: Pick<Order, 'refund'>): ReactNode {
           ? t('adminRefunds.failures', { count: failureCount })
           : t('adminRefunds.pending')}
       </Text>
-      {isFailing && <Text variant="support">{lastError}</Text>}
+      {isFailing && <Text variant="caption">{lastError}</Text>}
       <Text variant="support" color="secondary">
         {t('adminRefunds.nextAttempt', { time: nextAttemptAt })}
       </Text>

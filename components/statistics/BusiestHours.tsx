@@ -7,6 +7,7 @@ import { useLocale } from '@/locales/useLocale';
 import { Card } from '../ui/Card';
 import { ColumnChart } from '../ui/charts/ColumnChart';
 import { Section } from '../ui/Section';
+import { useIsWide } from '../ui/useIsWide';
 import { ValueRow } from '../ui/ValueRow';
 
 const AXIS_LABEL_INTERVAL_HOURS = 3;
@@ -18,6 +19,7 @@ function formatHour(hour: number): string {
 /** Orders by pickup hour. The busiest hour is selected until the user selects another. */
 export function BusiestHours({ hours }: Pick<PeriodStatistics, 'hours'>): ReactNode {
   const { t } = useLocale();
+  const chartHeight = useIsWide() ? 236 : 96;
   const [selectedHour, setSelectedHour] = useState<number>();
   const busiest = hours.reduce((best, entry) =>
     entry.orderCount > best.orderCount ? entry : best,
@@ -28,13 +30,13 @@ export function BusiestHours({ hours }: Pick<PeriodStatistics, 'hours'>): ReactN
     <Section variant="heading" title={t('statistics.busiestHours')}>
       <Card>
         <ValueRow
-          variant="rowTitle"
+          variant="strong"
           label={formatHour(selected.hour)}
           value={t('statistics.orderCount', { count: selected.orderCount })}
         />
         <ColumnChart
           label={t('statistics.busiestHours')}
-          height={96}
+          height={chartHeight}
           columns={hours.map(({ hour, orderCount }) => ({
             key: String(hour),
             value: orderCount,

@@ -4,8 +4,10 @@ import { StyleSheet } from 'react-native';
 import { formatDecimal, formatEuros } from '@/lib/money';
 import type { PeriodStatistics } from '@/lib/statistics/periodStatistics';
 import { useLocale } from '@/locales/useLocale';
+import type { PeriodRating } from '@/types/statistics';
 
 import { Card } from '../ui/Card';
+import { Icon } from '../ui/Icon';
 import { Row } from '../ui/Stack';
 import { Text } from '../ui/Text';
 import { ChangeBadge } from './ChangeBadge';
@@ -13,26 +15,32 @@ import { ChangeBadge } from './ChangeBadge';
 interface FigureCardProps {
   title: string;
   value: string;
-  changePercent: number | null;
+  children: ReactNode;
 }
 
-function FigureCard({ title, value, changePercent }: FigureCardProps): ReactNode {
+function FigureCard({ title, value, children }: FigureCardProps): ReactNode {
   return (
     <Card role="group" aria-label={title} gap="xs" style={styles.figure}>
       <Text variant="support" color="muted">
         {title}
       </Text>
       <Text variant="subtitle">{value}</Text>
-      <Row>
-        <ChangeBadge changePercent={changePercent} />
+      <Row gap="xs" style={styles.figureDetail}>
+        {children}
       </Row>
     </Card>
   );
 }
 
-export function KeyFigures({ statistics }: { statistics: PeriodStatistics }): ReactNode {
+export interface KeyFiguresProps {
+  statistics: PeriodStatistics;
+  /** Undefined until it has loaded. */
+  rating: PeriodRating | undefined;
+}
+
+export function KeyFigures({ statistics, rating }: KeyFiguresProps): ReactNode {
   const { t, language } = useLocale();
-  const { revenueCents, orderCount, averageOrderCents, days } = statistics;
+  const { revenueCents, orderCount, averageOrderCents, notCollectedCount, days } = statistics;
   const comparisonKey = revenueCents.changePercent === null ? 'noComparison' : 'comparison';
   return (
     <Row wrap gap="md" align="stretch">
@@ -41,7 +49,7 @@ export function KeyFigures({ statistics }: { statistics: PeriodStatistics }): Re
         aria-label={t('statistics.revenue')}
         gradient="highlight"
         gap="xs"
-        style={styles.revenue}
+        style={styles.block}
       >
         <Text variant="label" color="cream">
           {t('statistics.revenue')}
@@ -51,29 +59,51 @@ export function KeyFigures({ statistics }: { statistics: PeriodStatistics }): Re
         </Text>
         <Row wrap>
           <ChangeBadge changePercent={revenueCents.changePercent} />
-          <Text variant="support" color="cream">
+          <Text variant="support" color="cream" style={styles.comparison}>
             {t(`statistics.${comparisonKey}`, { dayCount: days.length })}
           </Text>
         </Row>
       </Card>
-      <Row gap="md" align="stretch" style={styles.figures}>
+      <Row gap="md" align="stretch" style={styles.block}>
         <FigureCard
           title={t('statistics.orders')}
           value={formatDecimal(orderCount.value, 0, language)}
-          changePercent={orderCount.changePercent}
-        />
+        >
+          <ChangeBadge changePercent={orderCount.changePercent} />
+        </FigureCard>
         <FigureCard
           title={t('statistics.averageOrder')}
           value={formatEuros(averageOrderCents.value, language)}
-          changePercent={averageOrderCents.changePercent}
-        />
+        >
+          <ChangeBadge changePercent={averageOrderCents.changePercent} />
+        </FigureCard>
+      </Row>
+      <Row gap="md" align="stretch" style={styles.block}>
+        <FigureCard
+          title={t('statistics.rating')}
+          value={rating?.averageStars ? formatDecimal(rating.averageStars, 1, language) : '–'}
+        >
+          <Icon name="star" size={14} color="pending" />
+          <Text variant="caption" color="muted" grow>
+            {rating && t('statistics.reviewCount', { count: rating.reviewCount })}
+          </Text>
+        </FigureCard>
+        <FigureCard
+          title={t('orderStatus.not_collected')}
+          value={formatDecimal(notCollectedCount, 0, language)}
+        >
+          <Text variant="caption" color="muted" grow>
+            {t('statistics.paidAnyway')}
+          </Text>
+        </FigureCard>
       </Row>
     </Row>
   );
 }
 
 const styles = StyleSheet.create({
-  revenue: { flexGrow: 1, flexBasis: 280 },
-  figures: { flexGrow: 1, flexBasis: 280 },
+  block: { flexGrow: 1, flexShrink: 1, flexBasis: 300 },
+  comparison: { flexShrink: 1 },
   figure: { flex: 1, justifyContent: 'space-between' },
+  figureDetail: { minHeight: 24 },
 });

@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import type { PeriodStatistics } from '@/lib/statistics/periodStatistics';
 import { useLocale } from '@/locales/useLocale';
 
 import { Column } from '../ui/Stack';
@@ -9,16 +8,16 @@ import { Text } from '../ui/Text';
 import { useIsWide } from '../ui/useIsWide';
 import { BusiestHours } from './BusiestHours';
 import { DailyCharts } from './DailyCharts';
-import { KeyFigures } from './KeyFigures';
+import { KeyFigures, type KeyFiguresProps } from './KeyFigures';
 import { TopItems } from './TopItems';
 
-export function PeriodReport({ statistics }: { statistics: PeriodStatistics }): ReactNode {
+export function PeriodReport({ statistics, rating }: KeyFiguresProps): ReactNode {
   const { t } = useLocale();
   const isWide = useIsWide();
-  const { days, topItems, hours, notCollectedCount } = statistics;
+  const { days, topItems, hours } = statistics;
   return (
     <>
-      <KeyFigures statistics={statistics} />
+      <KeyFigures statistics={statistics} rating={rating} />
       <DailyCharts days={days} />
       <Column gap="lg" style={isWide && styles.sideBySide}>
         <Column grow={isWide}>
@@ -28,8 +27,6 @@ export function PeriodReport({ statistics }: { statistics: PeriodStatistics }): 
           <BusiestHours hours={hours} />
           <Text variant="support" color="muted">
             {t('statistics.definition')}
-            {notCollectedCount > 0 &&
-              ` ${t('statistics.notCollected', { count: notCollectedCount })}`}
           </Text>
         </Column>
       </Column>

@@ -27,7 +27,7 @@ const ORDER_PLANS: OrderPlan[] = [
   { customer: createGuest('Lena'), status: 'paid', pickupInMinutes: 12, note: 'Bitte extra heiß' },
   { customer: createGuest('Ben'), status: 'paid', pickupInMinutes: 28 },
   { customer: createGuest('Emre'), status: 'paid', pickupInMinutes: 55 },
-  { customer: createGuest('Sophie'), status: 'preparing', pickupInMinutes: -6 },
+  { customer: createGuest('Sophie'), status: 'preparing', pickupInMinutes: -7 },
   { customer: createGuest('Paul'), status: 'preparing', pickupInMinutes: 6 },
   { customer: createGuest('Aylin'), status: 'ready', pickupInMinutes: -2 },
   { customer: DEMO_LOGINS.customer, status: 'ready', pickupInMinutes: 9, paysWithPayPal: true },

@@ -1,7 +1,7 @@
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 
 import type { CallableInput, CallableResponse } from '@/lib/api/callables';
-import { settleStatement } from '@/services/statements/balances';
+import { settleStatement } from '@/services/statements';
 
 export function useSettleStatement(): UseMutationResult<
   CallableResponse<'settleStatement'>,

@@ -1,6 +1,6 @@
 import { getBerlinMonth, MINUTE_MS } from '@/lib/berlinTime';
 import { listStatements, type Statement } from '@/lib/statements/statements';
-import { watchMonthlyBalances } from '@/services/statements/balances';
+import { watchMonthlyBalances } from '@/services/statements';
 
 import { type LiveResult, useLiveQuery } from '../useLiveQuery';
 import { useNow } from '../useNow';

@@ -3,7 +3,7 @@ import type { boardTexts as englishTexts } from '../en/board';
 export const boardTexts: typeof englishTexts = {
   board: {
     title: 'Heute bei {{cafeName}}',
-    columns: { paid: 'Bezahlt', preparing: 'In Arbeit', ready: 'Fertig', collected: 'Abgeholt' },
+    columns: { paid: 'Bezahlt', preparing: 'In Arbeit', ready: 'Bereit', collected: 'Abgeholt' },
     emptyColumns: {
       paid: 'Neue Bestellungen kommen hier mit einem Signalton an.',
       preparing: 'Tippe bei einer bezahlten Bestellung auf „Starten“.',
@@ -41,7 +41,7 @@ export const boardTexts: typeof englishTexts = {
     waiting: 'Wartet',
     startBy: 'Start bis {{time, time}}',
     startedAt: 'Gestartet {{time, time}}',
-    readySince: 'Fertig seit {{time, time}}',
+    readySince: 'Bereit seit {{time, time}}',
     actions: { paid: 'Starten', preparing: 'Fertig', ready: 'Ausgeben' },
     details: 'Details',
     total: '{{totalCents, euros}}',

@@ -25,8 +25,9 @@ export const cafeAdminTexts: typeof englishTexts = {
     reinstateDone: 'Das Café ist wieder sichtbar',
   },
   adminRefunds: {
+    title: 'Erstattungen',
     search: 'Bestellung suchen',
-    searchPlaceholder: 'Nummer, PayPal-ID, Code, Name',
+    searchPlaceholder: 'Nummer, Code oder Name',
     owed: 'Offene Erstattungen',
     results: 'Gefundene Bestellungen',
     emptyTitle: 'Keine Erstattung ist offen',

@@ -22,8 +22,9 @@ export const cafeAdminTexts = {
     reinstateDone: 'The café is listed again',
   },
   adminRefunds: {
+    title: 'Refunds',
     search: 'Find an order',
-    searchPlaceholder: 'Order no., PayPal ID, code or name',
+    searchPlaceholder: 'Order number, code or name',
     owed: 'Refunds still owed',
     results: 'Orders found',
     emptyTitle: 'No refund is outstanding',

@@ -23,8 +23,10 @@ export const statisticsTexts = {
     itemSales: '{{salesCents, euros}} before discounts',
     busiestHours: 'Busiest hours',
     definition: 'Figures count collected and not-collected orders, after discounts.',
-    notCollected_one: '{{count}} order was not collected.',
-    notCollected_other: '{{count}} orders were not collected.',
+    rating: 'Average rating',
+    reviewCount_one: '{{count}} review',
+    reviewCount_other: '{{count}} reviews',
+    paidAnyway: 'You are still paid',
     emptyTitle: 'No orders in these {{dayCount}} days',
     emptyMessage:
       'Figures appear with the first collected order. A promotion helps guests find you.',

@@ -54,7 +54,7 @@ export function AdminRefundsScreen(): ReactNode {
   const [text, setText] = useState('');
   const filter = parseOrderSearch(useDebouncedValue(text, DEBOUNCE_MS));
   return (
-    <AdminTabScreen title={t('tabs.AdminRefunds')} scroll={false}>
+    <AdminTabScreen title={t('adminRefunds.title')} scroll={false}>
       <SearchField
         label={t('adminRefunds.search')}
         placeholder={t('adminRefunds.searchPlaceholder')}

@@ -4,14 +4,15 @@ import { type ReactNode, useState } from 'react';
 import { ReviewsSection } from '@/components/reviews/ReviewsSection';
 import { PeriodReport } from '@/components/statistics/PeriodReport';
 import { EmptyState } from '@/components/ui/EmptyState';
+import { IconButton } from '@/components/ui/IconButton';
 import { ListGroup } from '@/components/ui/ListGroup';
 import { ListRow } from '@/components/ui/ListRow';
-import { IconButton } from '@/components/ui/IconButton';
 import { QueryFallback, QueryView } from '@/components/ui/QueryView';
 import { Screen } from '@/components/ui/Screen';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { CardsSkeleton } from '@/components/ui/Skeleton';
 import { useLatestReviews } from '@/hooks/reviews/useLatestReviews';
+import { usePeriodRating } from '@/hooks/statistics/usePeriodRating';
 import { usePeriodStatistics } from '@/hooks/statistics/usePeriodStatistics';
 import { useOwnCafe } from '@/hooks/useOwnCafe';
 import { PERIOD_LENGTHS, type PeriodLength } from '@/lib/statistics/periodStatistics';
@@ -26,6 +27,7 @@ function CafeStatistics({ cafe }: { cafe: Cafe }): ReactNode {
   const navigation = useNavigation();
   const [dayCount, setDayCount] = useState<PeriodLength>(7);
   const statistics = usePeriodStatistics(cafe.id, dayCount);
+  const rating = usePeriodRating(cafe, dayCount);
   const reviews = useLatestReviews(cafe);
   const openStatement = (): void => navigation.navigate('CafeStatement', { cafeId: cafe.id });
 
@@ -54,7 +56,7 @@ function CafeStatistics({ cafe }: { cafe: Cafe }): ReactNode {
       <QueryView query={statistics} skeleton={SKELETON}>
         {(data) =>
           data.orderCount.value > 0 ? (
-            <PeriodReport key={dayCount} statistics={data} />
+            <PeriodReport key={dayCount} statistics={data} rating={rating} />
           ) : (
             <EmptyState
               icon="stats-chart"

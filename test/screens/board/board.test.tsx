@@ -1,0 +1,121 @@
+import { act, screen, userEvent } from '@testing-library/react-native';
+import { CameraView, useCameraPermissions } from 'expo-camera';
+import { useKeepAwake } from 'expo-keep-awake';
+
+import { RequestError } from '@/lib/api/requestError';
+import { encodePickupQr } from '@/lib/pickupQr';
+import { BoardScreen } from '@/screens/operator/BoardScreen';
+import { playChime } from '@/services/board/chime';
+import {
+  advanceOrder,
+  collectOrder,
+  watchActiveTickets,
+  watchCollectedTickets,
+} from '@/services/board/tickets';
+import { watchCafe, watchMenu } from '@/services/cafes';
+import { buildCafe, buildMenuItem, buildOrder, buildUser } from '@/test/support/builders';
+import type { Ticket } from '@/types/order';
+
+import { createLiveQuery } from '../support/createLiveQuery';
+import { renderScreen } from '../support/renderScreen';
+
+jest.mock('@/services/board/chime', () => ({ playChime: jest.fn() }));
+jest.mock('@/services/board/tickets');
+jest.mock('@/services/cafes');
+jest.mock('expo-camera', () => ({ CameraView: jest.fn(), useCameraPermissions: jest.fn() }));
+jest.mock('expo-keep-awake');
+
+const ORDER = buildOrder({ note: 'Extra hot' });
+
+function setCameraPermission(permission: object) {
+  jest.mocked(useCameraPermissions).mockReturnValue([permission, jest.fn()] as never);
+}
+
+function renderBoard(tickets: Ticket[] = [ORDER], cafe = buildCafe()) {
+  jest.mocked(watchCafe).mockReturnValue(createLiveQuery(cafe));
+  jest.mocked(watchMenu).mockReturnValue(createLiveQuery([buildMenuItem()]));
+  jest.mocked(watchActiveTickets).mockReturnValue(createLiveQuery(tickets));
+  jest.mocked(watchCollectedTickets).mockReturnValue(createLiveQuery([]));
+  return renderScreen(BoardScreen, { user: buildUser({ role: 'operator', cafeId: cafe.id }) });
+}
+
+async function pressButton(name: string) {
+  await userEvent.press(await screen.findByRole('button', { name }));
+}
+
+async function scanQrCode(data: string) {
+  const props = jest.mocked(CameraView).mock.lastCall?.[0];
+  await act(async () => props?.onBarcodeScanned?.({ data } as never));
+}
+
+beforeEach(() => {
+  jest.clearAllMocks();
+  setCameraPermission({ granted: true });
+});
+
+test('a ticket shows the name, start time, options and note', async () => {
+  await renderBoard();
+  expect(await screen.findByLabelText('Mia, 08:15')).toHaveTextContent(
+    /Mia.*Start by 08:05.*1 × Flat White.*Oat milk.*1 × Croissant.*Extra hot/,
+  );
+});
+
+test('the board keeps the screen awake', async () => {
+  await renderBoard([]);
+  await screen.findByText('No orders yet today');
+  expect(useKeepAwake).toHaveBeenCalled();
+});
+
+test('an order that is already being prepared does not ring', async () => {
+  await renderBoard([buildOrder({ status: 'preparing' })]);
+  await screen.findByLabelText('Mia, 08:15');
+  expect(playChime).not.toHaveBeenCalled();
+});
+
+test('a ticket moves before the server answers', async () => {
+  jest.mocked(advanceOrder).mockReturnValue(new Promise(() => {}));
+  await renderBoard();
+  await pressButton('Start: Mia, 08:15');
+  expect(await screen.findByRole('tab', { name: 'Preparing · 1' })).toBeOnTheScreen();
+});
+
+test('a ticket moves back if the server cannot be reached', async () => {
+  let rejectRequest = (_error: Error) => {};
+  jest.mocked(advanceOrder).mockReturnValue(new Promise((_, reject) => (rejectRequest = reject)));
+  await renderBoard();
+  await pressButton('Start: Mia, 08:15');
+  await screen.findByRole('tab', { name: 'Paid · 0' });
+  rejectRequest(new RequestError('unreachable'));
+  expect(await screen.findByRole('tab', { name: 'Paid · 1' })).toBeOnTheScreen();
+});
+
+test('a suspended café is told so', async () => {
+  await renderBoard([], buildCafe({ suspended: true }));
+  expect(await screen.findByText('Vorbohne has suspended your café')).toBeOnTheScreen();
+});
+
+test('a QR code that stays in view is sent once', async () => {
+  jest.mocked(collectOrder).mockRejectedValue(new RequestError('pickup_code_void'));
+  await renderBoard();
+  await pressButton('Scan or enter code');
+  await screen.findByLabelText('Switch camera');
+  await scanQrCode(encodePickupQr(ORDER));
+  await screen.findByText('This order was refunded. Do not hand it over.');
+  await scanQrCode(encodePickupQr(ORDER));
+  expect(collectOrder).toHaveBeenCalledTimes(1);
+});
+
+test('a foreign QR code is named as such', async () => {
+  await renderBoard();
+  await pressButton('Scan or enter code');
+  await screen.findByLabelText('Switch camera');
+  await scanQrCode('https://example.org');
+  expect(screen.getByText('This is not a Vorbohne pickup code.')).toBeOnTheScreen();
+});
+
+test('a blocked camera leads to the system settings', async () => {
+  setCameraPermission({ granted: false, status: 'denied', canAskAgain: false });
+  await renderBoard();
+  await pressButton('Scan or enter code');
+  expect(await screen.findByRole('button', { name: 'Open settings' })).toBeOnTheScreen();
+});
