@@ -17,6 +17,7 @@ import { Icon } from '../ui/Icon';
 import { IconButton } from '../ui/IconButton';
 import { Column, Row } from '../ui/Stack';
 import { Text } from '../ui/Text';
+import { useIsWide } from '../ui/useIsWide';
 import type { FilterField } from './FilterSheet';
 
 interface HistoryFilterBarProps {
@@ -25,6 +26,11 @@ interface HistoryFilterBarProps {
   cafeName: string | undefined;
   onChange: (changes: Partial<HistoryFilter>) => void;
   onOpenSheet: (field: FilterField) => void;
+}
+
+/** A wide window wraps the chips, because a mouse cannot drag the row sideways. */
+function ChipRow({ children }: { children: ReactNode }): ReactNode {
+  return useIsWide() ? <Row wrap>{children}</Row> : <HorizontalList>{children}</HorizontalList>;
 }
 
 export function HistoryFilterBar({
@@ -60,7 +66,7 @@ export function HistoryFilterBar({
 
   return (
     <Column style={styles.bar}>
-      <HorizontalList>
+      <ChipRow>
         {renderStatusChip('all')}
         {renderStatusChip('collected')}
         {renderStatusChip('refunded')}
@@ -68,7 +74,7 @@ export function HistoryFilterBar({
         {renderSheetChip('month', t('history.month'))}
         {renderStatusChip('discounted')}
         {renderStatusChip('cancelled')}
-      </HorizontalList>
+      </ChipRow>
       {!isDefaultFilter(filter) && (
         <Row>
           <Icon name="funnel" size={14} color="accent" />

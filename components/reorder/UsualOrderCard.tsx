@@ -15,6 +15,7 @@ import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { Column, Row } from '../ui/Stack';
 import { Text } from '../ui/Text';
+import { useIsNarrow } from '../ui/useIsNarrow';
 import { ReorderDialog, type ReorderDialogProps } from './ReorderDialog';
 
 interface UsualOrderCardProps {
@@ -42,12 +43,13 @@ function getAvailability(
 
 export function UsualOrderCard({ order, cafe, now, reorder }: UsualOrderCardProps): ReactNode {
   const { t } = useLocale();
+  const isNarrow = useIsNarrow();
   const availability = cafe && getAvailability(cafe, now, t);
 
   return (
     <Card gradient="highlight" style={styles.card}>
       <Row gap="md">
-        <Illustration name={getMainLine(order).illustration} size={48} />
+        {!isNarrow && <Illustration name={getMainLine(order).illustration} size={48} />}
         <Column grow>
           <Text variant="label" color="accent">
             {t('usualOrder.title')}

@@ -1,15 +1,12 @@
 import type { ReactNode } from 'react';
-import { useWindowDimensions } from 'react-native';
+import { View } from 'react-native';
 
 import { formatEuros } from '@/lib/money';
 import { useLocale } from '@/locales/useLocale';
 import type { MonthlyTotals } from '@/types/spending';
 
-import { Illustration } from '../illustrations/Illustration';
 import { Button } from '../ui/Button';
-import { Card } from '../ui/Card';
-import { Column, Row } from '../ui/Stack';
-import { Text } from '../ui/Text';
+import { AmountCard } from '../wallet/AmountCard';
 
 interface SpendingHeroProps {
   title: string;
@@ -17,9 +14,6 @@ interface SpendingHeroProps {
   onShowOrders: () => void;
   onShowSavings: () => void;
 }
-
-/** In a narrower window, a three-digit sum needs the card's whole width. */
-const MIN_WIDTH_FOR_ILLUSTRATION = 360;
 
 /** One month's sum and savings. */
 export function SpendingHero({
@@ -29,32 +23,22 @@ export function SpendingHero({
   onShowSavings,
 }: SpendingHeroProps): ReactNode {
   const { t, language } = useLocale();
-  const hasIllustration = useWindowDimensions().width >= MIN_WIDTH_FOR_ILLUSTRATION;
   const { orderCount, spentCents, savedCents } = totals;
+  const caption =
+    orderCount === 0
+      ? t('spending.noOrders')
+      : t('spending.orderSummary', {
+          count: orderCount,
+          averageCents: Math.round(spentCents / orderCount),
+        });
   return (
-    <Card gradient="hero" role="group" aria-label={title}>
-      <Column>
-        <Row>
-          <Column grow>
-            <Text variant="label" color="cream">
-              {title}
-            </Text>
-            <Text variant="display" numeric numberOfLines={1} adjustsFontSizeToFit>
-              {formatEuros(spentCents, language)}
-            </Text>
-          </Column>
-          {hasIllustration && <Illustration name="cappuccino" size={68} />}
-        </Row>
-        <Text variant="support" color="cream">
-          {orderCount === 0
-            ? t('spending.noOrders')
-            : t('spending.orderSummary', {
-                count: orderCount,
-                averageCents: Math.round(spentCents / orderCount),
-              })}
-        </Text>
-      </Column>
-      <Row wrap>
+    <View role="group" aria-label={title}>
+      <AmountCard
+        label={title}
+        amount={formatEuros(spentCents, language)}
+        caption={caption}
+        illustration="cappuccino"
+      >
         <Button
           variant="light"
           size="small"
@@ -69,7 +53,7 @@ export function SpendingHero({
           disabled={savedCents === 0}
           onPress={onShowSavings}
         />
-      </Row>
-    </Card>
+      </AmountCard>
+    </View>
   );
 }

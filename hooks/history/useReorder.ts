@@ -38,6 +38,13 @@ async function createProposal(order: Order): Promise<ReorderProposal> {
   return { ...plan, cafe, replacedCafeName: cart.cafe && !isSameCart ? cart.cafe.name : null };
 }
 
+function fillCart({ cafe, lines, replacedCafeName }: ReorderProposal): void {
+  const { note, promoCode } = useCartStore.getState();
+  replaceCart(cafe, lines);
+  // A cart with the same lines is refreshed without a question, so what was typed must stay.
+  if (replacedCafeName === null) useCartStore.setState({ note, promoCode });
+}
+
 /** Fills the cart from a past order and opens checkout, at once if there is nothing to confirm. */
 export function useReorder(): Reorder {
   const navigation = useNavigation();
@@ -45,9 +52,9 @@ export function useReorder(): Reorder {
     mutationFn: createProposal,
   });
 
-  const openCheckout = ({ cafe, lines }: ReorderProposal): void => {
+  const openCheckout = (proposal: ReorderProposal): void => {
     reset();
-    replaceCart(cafe, lines);
+    fillCart(proposal);
     navigation.navigate('Checkout');
   };
 

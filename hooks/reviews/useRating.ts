@@ -45,7 +45,8 @@ export function useRating(): Rating {
   };
 
   const onClose = (draft: ReviewInput): void => {
-    saveReviewDraft(orderId, draft);
+    if (draft.text === '') deleteReviewDraft(orderId);
+    else saveReviewDraft(orderId, draft);
     setTarget(null);
   };
 

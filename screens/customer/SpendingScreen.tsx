@@ -5,6 +5,7 @@ import type { ReactNode } from 'react';
 import { SpendingByCafe } from '@/components/spending/SpendingByCafe';
 import { SpendingChart } from '@/components/spending/SpendingChart';
 import { SpendingHero } from '@/components/spending/SpendingHero';
+import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { QueryView } from '@/components/ui/QueryView';
 import { Screen } from '@/components/ui/Screen';
@@ -98,6 +99,15 @@ export function SpendingScreen(): ReactNode {
       <QueryView query={spending.totals} skeleton={<CardsSkeleton heights={[176, 290, 160]} />}>
         {(storedTotals) => <SpendingOverview spending={spending} storedTotals={storedTotals} />}
       </QueryView>
+      {/* Earlier periods are not saved, and without data the chart's own buttons are absent. */}
+      {!spending.totals.data && spending.hasLaterPeriod && (
+        <Button
+          variant="link"
+          size="small"
+          label={t('spending.laterMonths')}
+          onPress={() => spending.shiftPeriod(1)}
+        />
+      )}
     </Screen>
   );
 }
