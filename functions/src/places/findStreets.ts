@@ -39,7 +39,7 @@ export async function findStreets(
     .get();
   const cafes = docs
     .map((document) => document.data())
-    .filter((cafe) => !postcode || cafe.postcode === postcode);
+    .filter((cafe) => cafe.tileId !== null && (!postcode || cafe.postcode === postcode));
   const cafesByStreet = groupBy(cafes, (cafe) => `${cafe.cityId} ${cafe.streetKey}`);
   return [...cafesByStreet.values()].flatMap((group) => toStreetPlace(group) ?? []);
 }
