@@ -1,4 +1,4 @@
-import type { ReactNode, Ref } from 'react';
+import { type ReactNode, type Ref, useState } from 'react';
 import { StyleSheet, TextInput } from 'react-native';
 
 import { MAX_PLACE_QUERY_LENGTH } from '@/lib/api/places';
@@ -10,29 +10,31 @@ import { fonts } from '@/theme/typography';
 import { Icon } from '../ui/Icon';
 import { IconButton } from '../ui/IconButton';
 import { Row } from '../ui/Stack';
+import { getSearchOpenProps } from './platformSettings';
 
 export const SEARCH_FIELD_HEIGHT = 48;
 
 interface SearchFieldProps {
   ref: Ref<TextInput>;
   text: string;
-  isActive: boolean;
   onChangeText: (text: string) => void;
-  onFocus: () => void;
+  onOpen: () => void;
+  onClose: () => void;
   onSubmit: () => void;
 }
 
 export function SearchField({
   ref,
   text,
-  isActive,
   onChangeText,
-  onFocus,
+  onOpen,
+  onClose,
   onSubmit,
 }: SearchFieldProps): ReactNode {
   const { t } = useLocale();
+  const [isFocused, setIsFocused] = useState(false);
   return (
-    <Row grow style={[styles.field, isActive && styles.active]}>
+    <Row grow style={[styles.field, isFocused && styles.focused]}>
       <Icon name="search" color="muted" />
       <TextInput
         ref={ref}
@@ -48,9 +50,17 @@ export function SearchField({
         maxLength={MAX_PLACE_QUERY_LENGTH}
         maxFontSizeMultiplier={1.5}
         value={text}
-        onChangeText={onChangeText}
-        onFocus={onFocus}
-        onSubmitEditing={onSubmit}
+        onChangeText={(nextText) => {
+          onOpen();
+          onChangeText(nextText);
+        }}
+        {...getSearchOpenProps(() => setIsFocused(true), onOpen)}
+        onBlur={() => setIsFocused(false)}
+        onKeyPress={({ nativeEvent }) => nativeEvent.key === 'Escape' && onClose()}
+        onSubmitEditing={() => {
+          onOpen();
+          onSubmit();
+        }}
         style={styles.input}
       />
       {text !== '' && (
@@ -75,7 +85,7 @@ const styles = StyleSheet.create({
     borderColor: colors.borderStrong,
     backgroundColor: colors.floating,
   },
-  active: { borderColor: colors.accent, backgroundColor: colors.raised },
+  focused: { borderColor: colors.accent, backgroundColor: colors.raised },
   // The capsule's border shows the focus.
   input: {
     flex: 1,

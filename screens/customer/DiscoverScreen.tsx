@@ -52,6 +52,11 @@ export function DiscoverScreen(): ReactNode {
     [navigation],
   );
 
+  const openSearch = (): void => {
+    setIsSearchOpen(true);
+    searchInputRef.current?.focus();
+  };
+
   const handlePinPress = (pinId: string): void => {
     const action = discover.getPinAction(pinId);
     if (action?.type === 'openCafe') openCafe(action.cafeId);
@@ -87,12 +92,7 @@ export function DiscoverScreen(): ReactNode {
         <CafePanel
           cafes={list.listedCafes}
           context={context}
-          header={
-            <DiscoverListHeader
-              discover={discover}
-              onSearch={() => searchInputRef.current?.focus()}
-            />
-          }
+          header={<DiscoverListHeader discover={discover} onSearch={openSearch} />}
           fallback={
             <View style={styles.fallback}>
               <DiscoverListFallback discover={discover} mapSize={mapSize} />

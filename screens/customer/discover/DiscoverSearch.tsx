@@ -68,9 +68,9 @@ export function DiscoverSearch({
           <SearchField
             ref={inputRef}
             text={search.text}
-            isActive={isOpen}
             onChangeText={search.changeText}
-            onFocus={() => onOpenChange(true)}
+            onOpen={() => onOpenChange(true)}
+            onClose={search.closeSearch}
             onSubmit={search.submitText}
           />
           {!isOpen && <LocateButton discover={discover} />}
