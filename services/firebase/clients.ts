@@ -14,6 +14,7 @@ let clients: FirebaseClients | undefined;
 /** The factory runs on first use, which keeps the SDK's start-up cost out of the first render. */
 export function setFirebaseFactory(factory: () => FirebaseClients): void {
   createClients = factory;
+  clients = undefined;
 }
 
 export function getFirebase(): FirebaseClients {
