@@ -33,10 +33,9 @@ export function JoinDialog({
   const { t } = useLocale();
   const [choice, setChoice] = useState<{ cafeId: string | null } | null>(null);
   const matches = matchesQuery.data ?? [];
-  const bestMatch = matches.find(
-    ({ usedInvitation, hasSameName, conflict }) =>
-      (usedInvitation || hasSameName) && conflict === null,
-  );
+  // The server links such a café even without a choice, so linking cannot be postponed.
+  const identifiedMatches = matches.filter((match) => match.usedInvitation || match.hasSameName);
+  const bestMatch = identifiedMatches.find(({ conflict }) => conflict === null);
   const selectedCafeId = (choice ?? bestMatch)?.cafeId ?? null;
   const isJoined = lead.status === 'joined';
   const { cafeName, rewardCents } = lead;
@@ -75,7 +74,7 @@ export function JoinDialog({
             onPress={() => setChoice(match)}
           />
         ))}
-        {!matches.some(({ hasSameName }) => hasSameName) && (
+        {identifiedMatches.length === 0 && (
           <ChoiceRow
             title={t('leads.join.noCafe')}
             selected={selectedCafeId === null}

@@ -27,7 +27,10 @@ const AUDIT_ACTIONS: Record<ReferralStatus, AuditAction> = {
   rejected: 'lead_rejected',
 };
 
-/** Without `request.cafeId`, a partner of the lead's name is linked, so the link rules still apply. */
+/**
+ * Without `request.cafeId` it takes the partner that has the lead's name or entered its code, so
+ * that omitting the café cannot bypass the link rules.
+ */
 async function findCafeToLink(
   db: Firestore,
   transaction: Transaction,
@@ -41,7 +44,7 @@ async function findCafeToLink(
     }
     return null;
   }
-  const cafeId = request.cafeId ?? (await findCafeByName(db, lead))?.id;
+  const cafeId = request.cafeId ?? (await findCafeByName(db, lead))?.id ?? lead.invitedCafeIds[0];
   if (!cafeId) return null;
 
   const cafe = (await transaction.get(getCafes(db).doc(cafeId))).data();
