@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 
 import { getDisplayStatus } from '@/lib/displayStatus';
 import { formatEuros } from '@/lib/money';
-import { formatInstant } from '@/lib/referrals/formatInstant';
+import { formatInstant } from '@/lib/referrals/dateText';
 import { useLocale } from '@/locales/useLocale';
 import type { Order } from '@/types/order';
 

@@ -2,7 +2,7 @@ import type { TFunction } from 'i18next';
 import type { ReactNode } from 'react';
 
 import { formatEuros } from '@/lib/money';
-import { formatInstant } from '@/lib/referrals/formatInstant';
+import { formatInstant } from '@/lib/referrals/dateText';
 import { useLocale } from '@/locales/useLocale';
 import type { AuditEntry } from '@/types/audit';
 import type { RejectionReason } from '@/types/referral';

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { formatInstant } from '@/lib/referrals/formatInstant';
+import { formatInstant } from '@/lib/referrals/dateText';
 import { useLocale } from '@/locales/useLocale';
 import type { Order } from '@/types/order';
 

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 
 import { getBerlinDate } from '@/lib/berlinTime';
 import { formatDate } from '@/lib/dateFormat';
+import { preventLineBreaks } from '@/lib/referrals/dateText';
 import { getProgressSteps, type ProgressStep } from '@/lib/referrals/progressSteps';
 import { useLocale } from '@/locales/useLocale';
 import type { Referral } from '@/types/referral';
@@ -14,8 +15,6 @@ import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 import { getRewardBadge } from './getRewardBadge';
 import { REFERRAL_TONES } from './referralTones';
-
-const NO_BREAK_SPACE = '\u00a0';
 
 interface ReferralCardProps {
   referral: Referral;
@@ -36,7 +35,7 @@ export function ReferralCard({ referral, today, onPress }: ReferralCardProps): R
     if (getBerlinDate(step.reachedAt) === today) {
       return t('referrals.statusToday', { status: statusText });
     }
-    const date = formatDate(step.reachedAt, 'dayMonth', language).replace(' ', NO_BREAK_SPACE);
+    const date = preventLineBreaks(formatDate(step.reachedAt, 'dayMonth', language));
     return t('referrals.statusOnDate', { status: statusText, date });
   };
 

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 
 import { formatDate } from '@/lib/dateFormat';
 import { formatEuros } from '@/lib/money';
+import { preventLineBreaks } from '@/lib/referrals/dateText';
 import { useLocale } from '@/locales/useLocale';
 import type { CreditEntry, CreditEntryKind } from '@/types/credit';
 
@@ -25,7 +26,7 @@ interface CreditEntryRowProps {
 export function CreditEntryRow({ entry, onPress }: CreditEntryRowProps): ReactNode {
   const { t, language } = useLocale();
   const kind = t(`wallet.entryKinds.${entry.kind}`);
-  const date = formatDate(entry.createdAt, 'full', language);
+  const date = preventLineBreaks(formatDate(entry.createdAt, 'full', language));
   const amount = formatEuros(entry.amountCents, language);
   const isIncoming = entry.amountCents > 0;
   return (

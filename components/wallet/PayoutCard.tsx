@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { formatEuros } from '@/lib/money';
-import { formatInstant } from '@/lib/referrals/formatInstant';
+import { formatInstant } from '@/lib/referrals/dateText';
 import { useLocale } from '@/locales/useLocale';
 import type { Payout } from '@/types/payout';
 

@@ -23,6 +23,7 @@ export const referralAdminTexts: typeof englishTexts = {
     },
   },
   leads: {
+    title: 'Empfehlungen',
     filters: {
       submitted: 'Neu',
       contacted: 'Kontaktiert',
@@ -63,7 +64,7 @@ export const referralAdminTexts: typeof englishTexts = {
       },
     },
     actions: {
-      contacted: 'Als kontaktiert markieren',
+      contacted: 'Ist kontaktiert',
       joined: 'Ist dabei',
       link: 'Café verknüpfen',
       rejected: 'Ablehnen',
@@ -74,7 +75,7 @@ export const referralAdminTexts: typeof englishTexts = {
       message:
         'Das ist endgültig. Wer zuerst empfohlen hat, bekommt sofort {{rewardCents, euros}}.',
       linkMessage: 'Das ist endgültig. Es wird keine weitere Prämie gezahlt.',
-      search: 'Nach anderem Namen suchen',
+      search: 'Partnercafé suchen',
       noCafe: 'Café später verknüpfen',
       confirm: 'Beitritt bestätigen',
       confirmLink: 'Verknüpfung bestätigen',
@@ -89,7 +90,8 @@ export const referralAdminTexts: typeof englishTexts = {
     filters: { undecided: 'Zu prüfen', sending: 'Unterwegs', finished: 'Erledigt' },
     emptyTitle: 'Keine Auszahlungen',
     emptyMessage: 'Ab 10 € Guthaben lässt sich eine Auszahlung anfordern.',
-    title: 'Auszahlung über {{amountCents, euros}}',
+    title: 'Auszahlungen',
+    detailTitle: 'Auszahlung über {{amountCents, euros}}',
     requestedBy: 'Angefordert von',
     reference: 'Referenz bei PayPal',
     issue: 'PayPal meldet {{issue}}',

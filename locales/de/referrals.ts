@@ -9,7 +9,7 @@ export const referralTexts: typeof englishTexts = {
   ...walletTexts,
   referrals: {
     recommend: 'Café empfehlen',
-    recommendAndEarn: 'Café empfehlen, {{rewardCents, eurosShort}} verdienen',
+    recommendAndEarn: 'Café empfehlen, {{rewardCents, eurosShort}}\u00a0verdienen',
     listTitle: 'Deine Empfehlungen',
     emptyTitle: 'Fehlt dein Lieblingscafé?',
     emptyMessage: 'Erzähl uns davon. Hier kannst du jeden Schritt verfolgen.',
@@ -65,6 +65,7 @@ export const referralTexts: typeof englishTexts = {
       title: 'Empfehlung',
       progress: 'Verlauf',
       note: 'Dein Kontakthinweis',
+      recommendAnother: 'Noch ein Café empfehlen',
       openCafe: 'Zum Café',
       rewarded: 'Danke! Sie wurde dir gutgeschrieben.',
       laterSender: 'Jemand hat dieses Café vor dir empfohlen',

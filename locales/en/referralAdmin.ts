@@ -21,6 +21,7 @@ export const referralAdminTexts = {
   adminArea: { leave: 'Leave the admin area', deletedAccount: 'Deleted account' },
   audit: { title: 'Who did what', empty: 'No admin has changed this yet.', actions: auditActions },
   leads: {
+    title: 'Referrals',
     filters: {
       submitted: 'New',
       contacted: 'Contacted',
@@ -71,7 +72,7 @@ export const referralAdminTexts = {
       title: 'Has {{cafeName}} joined?',
       message: 'This is final. The first referrer gets {{rewardCents, euros}} at once.',
       linkMessage: 'This is final. No further reward is paid.',
-      search: 'Search for another name',
+      search: 'Search partner cafés',
       noCafe: 'Link the café later',
       confirm: 'Confirm joined',
       confirmLink: 'Confirm link',
@@ -86,7 +87,8 @@ export const referralAdminTexts = {
     filters: { undecided: 'To approve', sending: 'Under way', finished: 'Finished' },
     emptyTitle: 'No payouts here',
     emptyMessage: 'Customers can request a payout once they have €10 of credit.',
-    title: 'Payout of {{amountCents, euros}}',
+    title: 'Payouts',
+    detailTitle: 'Payout of {{amountCents, euros}}',
     requestedBy: 'Requested by',
     reference: 'Reference at PayPal',
     issue: 'PayPal reported {{issue}}',

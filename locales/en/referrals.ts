@@ -64,6 +64,7 @@ export const referralTexts = {
       title: 'Recommendation',
       progress: 'Progress',
       note: 'Your contact note',
+      recommendAnother: 'Recommend another café',
       openCafe: 'Open the café',
       rewarded: 'Thank you! It has been added to your credit.',
       laterSender: 'Someone recommended this café before you',

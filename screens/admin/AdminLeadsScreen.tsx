@@ -105,7 +105,7 @@ export function AdminLeadsScreen(): ReactNode {
   );
 
   return (
-    <AdminTabScreen title={t('tabs.AdminLeads')} scroll={false}>
+    <AdminTabScreen title={t('leads.title')} scroll={false}>
       <List
         query={leads}
         header={filters}

@@ -29,12 +29,12 @@ export function AdminPayoutsScreen(): ReactNode {
   const payouts = usePayoutQueue(queue);
 
   return (
-    <AdminTabScreen title={t('tabs.AdminPayouts')} scroll={false}>
+    <AdminTabScreen title={t('adminPayouts.title')} scroll={false}>
       <List
         query={payouts}
         header={
           <SegmentedControl
-            label={t('tabs.AdminPayouts')}
+            label={t('adminPayouts.title')}
             options={PAYOUT_QUEUES.map((value) => ({
               value,
               label: t(`adminPayouts.filters.${value}`),

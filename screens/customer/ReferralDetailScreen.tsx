@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
 import { getRewardBadge } from '@/components/referrals/getRewardBadge';
@@ -26,6 +27,7 @@ import type { ScreenProps } from '@/types/routes';
 
 function ReferralDetail({ referral }: { referral: Referral }): ReactNode {
   const { t, language } = useLocale();
+  const navigation = useNavigation();
   const { code, url, shareInvitation } = useInvitation(referral);
   const showShareFailure = (): void =>
     showToast({ title: t('referrals.invitation.shareUnavailable'), tone: 'accent', icon: 'link' });
@@ -48,7 +50,14 @@ function ReferralDetail({ referral }: { referral: Referral }): ReactNode {
           amount={formatEuros(referral.rewardCents, language)}
           caption={t('referrals.detail.rewarded')}
           illustration="cakeSlice"
-        />
+        >
+          <Button
+            label={t('referrals.detail.recommendAnother')}
+            variant="light"
+            size="small"
+            onPress={() => navigation.navigate('NewReferral')}
+          />
+        </AmountCard>
       )}
       <ReferralTimeline progress={referral} />
       {isReferralOpen(referral) && (

@@ -24,7 +24,7 @@ export function LeadCard({ lead, onPress }: { lead: Lead; onPress: () => void })
               {lead.cafeName}
             </Text>
             <Text variant="support" color="muted">
-              {`${lead.city} · ${t('leads.since', { createdAt: lead.createdAt })}`}
+              {lead.city}
             </Text>
           </Column>
           <Icon name="chevron-forward" size={18} color="muted" />
@@ -34,13 +34,16 @@ export function LeadCard({ lead, onPress }: { lead: Lead; onPress: () => void })
             {lead.note.text}
           </Text>
         )}
-        <Row gap="xs" wrap>
+        <Row wrap>
           <Badge
             label={senderCountText}
             icon="people"
             tone={lead.senderCount > 1 ? 'accent' : 'muted'}
           />
           {lead.awaitsConfirmation && <Badge label={t('leads.signedUp')} tone="success" />}
+          <Text variant="caption" color="muted">
+            {t('leads.since', { createdAt: lead.createdAt })}
+          </Text>
         </Row>
       </Card>
     </Touchable>

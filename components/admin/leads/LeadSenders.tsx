@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { formatInstant } from '@/lib/referrals/formatInstant';
+import { formatInstant } from '@/lib/referrals/dateText';
 import { isEarliestReferral } from '@/lib/referrals/referralStates';
 import { useLocale } from '@/locales/useLocale';
 import { spacing } from '@/theme/layout';

@@ -46,7 +46,7 @@ export function PayoutSheet({
 
   return (
     <Sheet
-      title={t('adminPayouts.title', { amountCents })}
+      title={t('adminPayouts.detailTitle', { amountCents })}
       footer={buttons.length > 0 && buttons}
       onClose={onClose}
     >

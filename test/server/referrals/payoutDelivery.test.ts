@@ -7,11 +7,10 @@ import type { Payout } from '@/types/payout';
 
 import { setUpReferralTests } from './support/setUpReferralTests';
 
+jest.mock('firebase-functions/logger');
+
 const { server, flow } = setUpReferralTests();
 const { deliverWebhooks, crashAfterPayPalCall } = createOrderFlow(server);
-
-/** The gateway tries each request three times. */
-const ATTEMPTS_PER_REQUEST = 3;
 
 let payout: Payout;
 beforeEach(async () => {
@@ -24,8 +23,8 @@ function approvePayout() {
   return flow.decidePayout(payout, 'approved');
 }
 
-function injectFault(kind: FaultKind, count = 1) {
-  server.paypal.injectFault({ operation: 'createPayout', kind, count });
+function injectFault(kind: FaultKind) {
+  server.paypal.injectFault({ operation: 'createPayout', kind });
 }
 
 async function runJobsAfter(durationMs: number) {
@@ -59,13 +58,13 @@ describe('sending', () => {
   });
 
   test('an unknown outcome keeps the sum reserved', async () => {
-    injectFault('server_error', ATTEMPTS_PER_REQUEST);
+    injectFault('server_error');
     await approvePayout();
     expect(await readState()).toEqual({ status: 'approved', availableCents: 0 });
   });
 
   test('the job retries after a lost reply without paying twice', async () => {
-    injectFault('lost_reply', ATTEMPTS_PER_REQUEST);
+    injectFault('lost_reply');
     await approvePayout();
     await runJobsAfter(MINUTE_MS);
     expect(await readState()).toEqual({ status: 'sent', availableCents: 0 });
@@ -81,7 +80,7 @@ describe('sending', () => {
   });
 
   test('a refusal after an unknown outcome does not restore the credit', async () => {
-    injectFault('server_error', ATTEMPTS_PER_REQUEST);
+    injectFault('server_error');
     await approvePayout();
     injectFault('insufficient_funds');
     await runJobsAfter(MINUTE_MS);
@@ -91,7 +90,7 @@ describe('sending', () => {
 
 describe('a payout that PayPal has not accepted within seven days', () => {
   beforeEach(async () => {
-    injectFault('server_error', ATTEMPTS_PER_REQUEST);
+    injectFault('server_error');
     await approvePayout();
     await runJobsAfter(8 * DAY_MS);
   });

@@ -6,3 +6,7 @@ import { formatDate, formatTime } from '../dateFormat';
 export function formatInstant(instant: number, language: Language): string {
   return `${formatDate(instant, 'full', language)}, ${formatTime(instant)}`;
 }
+
+export function preventLineBreaks(dateText: string): string {
+  return dateText.replaceAll(' ', '\u00a0');
+}
