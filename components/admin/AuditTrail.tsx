@@ -1,6 +1,7 @@
 import type { TFunction } from 'i18next';
 import type { ReactNode } from 'react';
 
+import { formatDate } from '@/lib/dateFormat';
 import { formatEuros } from '@/lib/money';
 import { formatInstant } from '@/lib/referrals/dateText';
 import { useLocale } from '@/locales/useLocale';
@@ -28,6 +29,8 @@ function formatDetail({ action, detail }: AuditEntry, t: TFunction, language: La
       return formatEuros(Number(detail), language);
     case 'lead_rejected':
       return t(`referrals.rejectionReasons.${detail as RejectionReason}`);
+    case 'statement_settled':
+      return formatDate(detail, 'monthYear', language);
     default:
       return detail;
   }

@@ -18,7 +18,7 @@ export const referralAdminTexts: typeof englishTexts = {
       refund_retried: 'Erstattung erneut versucht',
       cafe_suspended: 'Café gesperrt',
       cafe_reinstated: 'Café entsperrt',
-      statement_settled: 'Abrechnung als bezahlt markiert',
+      statement_settled: 'Abrechnung beglichen',
       promotion_saved: 'Aktion gespeichert',
     },
   },
