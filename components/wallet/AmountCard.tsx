@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { spacing } from '@/theme/layout';
 import type { IllustrationName } from '@/types/menu';
@@ -8,8 +8,7 @@ import { Illustration } from '../illustrations/Illustration';
 import { Card } from '../ui/Card';
 import { Column, Row } from '../ui/Stack';
 import { Text } from '../ui/Text';
-
-const COMPACT_WINDOW_WIDTH = 360;
+import { useIsNarrow } from '../ui/useIsNarrow';
 
 interface AmountCardProps {
   label: string;
@@ -27,8 +26,7 @@ export function AmountCard({
   illustration,
   children,
 }: AmountCardProps): ReactNode {
-  const { width, fontScale } = useWindowDimensions();
-  const isCompact = width / fontScale < COMPACT_WINDOW_WIDTH;
+  const isNarrow = useIsNarrow();
   return (
     <Card gradient="hero" style={styles.card}>
       <Column accessible>
@@ -41,7 +39,7 @@ export function AmountCard({
               {amount}
             </Text>
           </Column>
-          <Illustration name={illustration} size={isCompact ? 52 : 76} />
+          {!isNarrow && <Illustration name={illustration} size={76} />}
         </Row>
         <Text variant="support" color="cream">
           {caption}

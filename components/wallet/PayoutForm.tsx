@@ -13,6 +13,7 @@ import { Button } from '../ui/Button';
 import { FormTextField } from '../ui/form/FormTextField';
 import { Column } from '../ui/Stack';
 import { Text } from '../ui/Text';
+import { UnsavedChangesGuard } from '../ui/UnsavedChangesGuard';
 
 interface PayoutFormProps {
   availableCents: number;
@@ -34,6 +35,8 @@ export function PayoutForm({
     },
     resetOptions: { keepDirtyValues: true },
   });
+  // `keepDirtyValues` works only while `dirtyFields` is read during render.
+  const isEdited = Object.keys(form.formState.dirtyFields).length > 0;
   const submitForm = (): void => void form.handleSubmit((details) => onSubmit(details))();
 
   if (availableCents < MIN_PAYOUT_CENTS) {
@@ -67,6 +70,7 @@ export function PayoutForm({
         onSubmitEditing={submitForm}
       />
       <Button label={t('payouts.request')} onPress={submitForm} />
+      <UnsavedChangesGuard isDirty={isEdited} />
     </Column>
   );
 }

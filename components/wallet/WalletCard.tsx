@@ -1,13 +1,11 @@
 import type { ReactNode } from 'react';
 
 import { formatEuros } from '@/lib/money';
-import { getErrorText } from '@/locales/errorText';
 import { useLocale } from '@/locales/useLocale';
 import type { CreditSummary } from '@/types/referral';
 
-import { Banner } from '../ui/Banner';
-import { CardsSkeleton } from '../ui/Skeleton';
 import { AmountCard } from './AmountCard';
+import { AmountCardFallback } from './AmountCardFallback';
 
 interface WalletCardProps {
   /** The result of `useCreditSummary`. */
@@ -17,11 +15,7 @@ interface WalletCardProps {
 
 export function WalletCard({ query, children }: WalletCardProps): ReactNode {
   const { t, language } = useLocale();
-  if (query.error) {
-    const action = { label: t('common.retry'), onPress: query.refetch };
-    return <Banner tone="danger" message={getErrorText(query.error, t)} action={action} />;
-  }
-  if (!query.data) return <CardsSkeleton heights={[children ? 186 : 130]} />;
+  if (!query.data) return <AmountCardFallback query={query} height={children ? 192 : 136} />;
 
   const { availableCents, earnedCents, pendingCents } = query.data;
   return (

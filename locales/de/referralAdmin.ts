@@ -48,7 +48,8 @@ export const referralAdminTexts: typeof englishTexts = {
     },
     detail: {
       title: 'Empfehlung',
-      senderCount: 'Anfragen',
+      senderCount_one: 'Anfrage',
+      senderCount_other: 'Anfragen',
       reward: 'Prämie',
       submittedOn: 'Erste Anfrage',
       senders: 'Wer gefragt hat',

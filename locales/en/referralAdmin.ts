@@ -46,7 +46,8 @@ export const referralAdminTexts = {
     },
     detail: {
       title: 'Referral',
-      senderCount: 'Requests',
+      senderCount_one: 'Request',
+      senderCount_other: 'Requests',
       reward: 'Reward',
       submittedOn: 'First asked',
       senders: 'Who asked',

@@ -11,10 +11,10 @@ import { ErrorBanner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { playHaptic } from '@/components/ui/haptics';
 import { Screen } from '@/components/ui/Screen';
-import { CardsSkeleton } from '@/components/ui/Skeleton';
 import { showToast } from '@/components/ui/Toast';
 import { UnsavedChangesGuard } from '@/components/ui/UnsavedChangesGuard';
 import { AmountCard } from '@/components/wallet/AmountCard';
+import { AmountCardFallback } from '@/components/wallet/AmountCardFallback';
 import { usePlaceSuggestions } from '@/hooks/places/usePlaceSuggestions';
 import { useRewardCents } from '@/hooks/referrals/useRewardCents';
 import { useSubmitReferral } from '@/hooks/referrals/useSubmitReferral';
@@ -31,7 +31,7 @@ function isCityError(error: unknown): error is RequestError {
 
 export function NewReferralScreen({ navigation, route }: ScreenProps<'NewReferral'>): ReactNode {
   const { t, language } = useLocale();
-  const rewardCents = useRewardCents().data;
+  const reward = useRewardCents();
   const submission = useSubmitReferral();
   const form = useForm({
     resolver: zodResolver(referralRequests.submitReferral),
@@ -68,7 +68,7 @@ export function NewReferralScreen({ navigation, route }: ScreenProps<'NewReferra
 
   const submitForm = form.handleSubmit((values) =>
     submission.mutate(
-      { ...values, expectedRewardCents: rewardCents },
+      { ...values, expectedRewardCents: reward.data },
       { onSuccess: handleResponse, onError: handleError },
     ),
   );
@@ -94,12 +94,12 @@ export function NewReferralScreen({ navigation, route }: ScreenProps<'NewReferra
         </>
       }
     >
-      {rewardCents === undefined ? (
-        <CardsSkeleton heights={[136]} />
+      {reward.data === undefined ? (
+        <AmountCardFallback query={reward} height={154} />
       ) : (
         <AmountCard
           label={t('referrals.form.rewardLabel')}
-          amount={formatEurosShort(rewardCents, language)}
+          amount={formatEurosShort(reward.data, language)}
           caption={t('referrals.form.rewardCondition')}
           illustration="latteMacchiato"
         />

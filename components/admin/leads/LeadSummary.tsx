@@ -26,7 +26,10 @@ export function LeadSummary({ lead }: { lead: Lead }): ReactNode {
         <Badge label={t(`referrals.statuses.${status}`)} tone={REFERRAL_TONES[status]} />
       </RecommendedCafeHeader>
       <Row align="stretch">
-        <StatTile value={String(lead.senderCount)} caption={t('leads.detail.senderCount')} />
+        <StatTile
+          value={String(lead.senderCount)}
+          caption={t('leads.detail.senderCount', { count: lead.senderCount })}
+        />
         <StatTile
           value={formatEurosShort(lead.rewardCents, language)}
           caption={t('leads.detail.reward')}

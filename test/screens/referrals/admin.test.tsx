@@ -152,7 +152,7 @@ describe('a payout', () => {
     payouts.watchPayout.mockReturnValue(createLiveQuery(payout));
     await renderScreen(AdminPayoutsScreen);
     await pressControl(/€10.00, Mia/);
-    await screen.findByText('Payout of €10.00');
+    await screen.findByText('Reference at PayPal');
   }
 
   test.each([
