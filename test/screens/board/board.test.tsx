@@ -1,4 +1,4 @@
-import { act, screen, userEvent } from '@testing-library/react-native';
+import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
 import { CameraView, useCameraPermissions } from 'expo-camera';
 import { useKeepAwake } from 'expo-keep-awake';
 
@@ -87,6 +87,17 @@ test('a ticket moves back if the server cannot be reached', async () => {
   await screen.findByRole('tab', { name: 'Paid · 0' });
   rejectRequest(new RequestError('unreachable'));
   expect(await screen.findByRole('tab', { name: 'Paid · 1' })).toBeOnTheScreen();
+});
+
+test('a double tap does not start the next ticket too', async () => {
+  jest.mocked(advanceOrder).mockReturnValue(new Promise(() => {}));
+  await renderBoard([ORDER, buildOrder({ id: 'order-2', customerName: 'Ben' })]);
+  const buttons = await screen.findAllByRole('button', { name: /^Start: / });
+  const clock = jest.spyOn(performance, 'now').mockReturnValue(performance.now());
+  for (const button of buttons) fireEvent.press(button);
+  clock.mockRestore();
+  await screen.findByRole('tab', { name: 'Preparing · 1' });
+  expect(advanceOrder).toHaveBeenCalledTimes(1);
 });
 
 test('a suspended café is told so', async () => {
