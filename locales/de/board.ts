@@ -62,7 +62,7 @@ export const boardTexts: typeof englishTexts = {
     openSettings: 'Einstellungen öffnen',
     switchCamera: 'Kamera wechseln',
     collected: 'Der Code stimmt. Bitte ausgeben!',
-    notReady: 'Der Code stimmt, aber die Bestellung ist noch nicht als fertig markiert',
+    notReady: 'Der Code stimmt. Die Bestellung ist noch nicht bereit.',
     otherOrder: 'Das ist nicht die angetippte Bestellung',
     otherOrderDetail: 'Der Code gehört zur Bestellung unten.',
     readyAndHandOver: 'Fertig und ausgeben',

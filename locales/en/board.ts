@@ -58,7 +58,7 @@ export const boardTexts = {
     openSettings: 'Open settings',
     switchCamera: 'Switch camera',
     collected: 'Code matches. Hand it over!',
-    notReady: 'The code matches, but the order is not marked ready',
+    notReady: 'Code matches, but it is not ready yet.',
     otherOrder: 'This is not the order you tapped',
     otherOrderDetail: 'The code belongs to the order below.',
     readyAndHandOver: 'Ready and hand over',

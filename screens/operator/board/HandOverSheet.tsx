@@ -7,7 +7,6 @@ import { Banner, ErrorBanner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { playHaptic } from '@/components/ui/haptics';
 import { Sheet } from '@/components/ui/sheet/Sheet';
-import { Column } from '@/components/ui/Stack';
 import { useCollectOrder } from '@/hooks/board/useCollectOrder';
 import { hasReason } from '@/lib/api/requestError';
 import { decodePickupQr } from '@/lib/pickupQr';
@@ -62,8 +61,31 @@ export function HandOverSheet({ ticketId, onClose }: HandOverSheetProps): ReactN
 
   const retryAction = { label: t('common.retry'), onPress: () => submitCode(lastCode) };
 
+  const resultActions =
+    result?.outcome === 'collected' ? (
+      <>
+        <Button label={t('common.done')} onPress={onClose} />
+        <Button
+          label={t('handOver.nextCode')}
+          variant="secondary"
+          size="small"
+          onPress={showCodeEntry}
+        />
+      </>
+    ) : (
+      <>
+        <ErrorBanner error={collectOrder.error} />
+        <Button
+          label={t('handOver.readyAndHandOver')}
+          loading={collectOrder.isPending}
+          onPress={() => submitCode(lastCode, true)}
+        />
+        <Button label={t('handOver.notYet')} variant="secondary" size="small" onPress={onClose} />
+      </>
+    );
+
   return (
-    <Sheet title={t('handOver.title')} onClose={onClose}>
+    <Sheet title={t('handOver.title')} footer={result && resultActions} onClose={onClose}>
       {result ? (
         <HandOverResult result={result} expectedTicketId={expectedTicketId} />
       ) : (
@@ -88,23 +110,6 @@ export function HandOverSheet({ ticketId, onClose }: HandOverSheetProps): ReactN
             onScan={submitScan}
           />
         </>
-      )}
-      {result?.outcome === 'collected' && (
-        <Column gap="sm">
-          <Button label={t('common.done')} onPress={onClose} />
-          <Button label={t('handOver.nextCode')} variant="secondary" onPress={showCodeEntry} />
-        </Column>
-      )}
-      {result?.outcome === 'not_ready' && (
-        <Column gap="sm">
-          <ErrorBanner error={collectOrder.error} />
-          <Button
-            label={t('handOver.readyAndHandOver')}
-            loading={collectOrder.isPending}
-            onPress={() => submitCode(lastCode, true)}
-          />
-          <Button label={t('handOver.notYet')} variant="secondary" onPress={onClose} />
-        </Column>
       )}
     </Sheet>
   );
