@@ -4,7 +4,9 @@ import type { Coordinates } from '@/types/geo';
 import type { Camera, Focus, Viewport } from '@/types/map';
 import type { CafeCard, CafeCount } from '@/types/tile';
 
+import { getDistanceMeters } from '../geo';
 import { fitCamera, getPositionAt, MAX_ZOOM, MIN_ZOOM } from './camera';
+import { NEARBY_RADIUS_METERS } from './tileGrid';
 
 /** One café with its card, or a count from the overview for a tile that is not loaded. */
 type MapPoint = CafeCount & { card?: CafeCard };
@@ -30,9 +32,6 @@ export type ClusterAction =
 
 const CLUSTER_RADIUS_POINTS = 48;
 const MAIN_CITY_SHARE = 0.7;
-
-/** If a count's positions fit at this zoom, the tiles around their centre cover them. */
-const SINGLE_CITY_ZOOM = 10;
 
 export function createClusterIndex(
   cards: readonly CafeCard[],
@@ -106,7 +105,11 @@ export function getClusterAction(
   const cards = points.flatMap(({ card }) => card ?? []);
   const camera = fitCamera(points, viewport);
   const hasUnloadedTiles = cards.length < points.length;
-  if (hasUnloadedTiles && camera.zoom >= SINGLE_CITY_ZOOM) return zoomInOn(camera, null);
+  const fitsOneList = points.every(
+    (point) => getDistanceMeters(camera, point) < NEARBY_RADIUS_METERS,
+  );
+  // The cafés' own positions are not known yet, so the zoom is fitted once their tiles arrive.
+  if (hasUnloadedTiles && fitsOneList) return zoomInOn(camera, null);
 
   const expansionZoom = index.getClusterExpansionZoom(cluster.clusterId);
   if (expansionZoom > MAX_ZOOM) return { type: 'listCafes', cards };

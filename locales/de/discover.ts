@@ -17,6 +17,7 @@ export const discoverTexts: typeof englishTexts = {
     filters: { openNow: 'Geöffnet', offers: 'Angebote', favourites: 'Favoriten' },
     expandList: 'Liste ausklappen',
     collapseList: 'Liste einklappen',
+    updateFailed: 'Diese Cafés konnten nicht aktualisiert werden.',
     noCafeTitle: 'Noch kein Café hier',
     noCafeMessage: 'Dein Lieblingscafé fehlt? Empfiehl es und erhalte Guthaben, wenn es mitmacht.',
     recommend: 'Café empfehlen',

@@ -15,6 +15,7 @@ export const discoverTexts = {
     filters: { openNow: 'Open now', offers: 'Offers', favourites: 'Favourites' },
     expandList: 'Expand the list',
     collapseList: 'Collapse the list',
+    updateFailed: 'These cafés could not be updated.',
     noCafeTitle: 'No café here yet',
     noCafeMessage: 'Missing your favourite? Recommend it and earn credit when it joins.',
     recommend: 'Recommend a Café',

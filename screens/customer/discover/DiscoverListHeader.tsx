@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 
 import { ListControls } from '@/components/discover/ListControls';
 import { LocationPrompt } from '@/components/discover/LocationPrompt';
+import { Banner } from '@/components/ui/Banner';
 import { Column } from '@/components/ui/Stack';
 import type { Discover } from '@/hooks/discover/useDiscover';
 import { isZoomedOut } from '@/lib/discover/focus';
@@ -33,6 +34,13 @@ export function DiscoverListHeader({ discover, onSearch }: DiscoverListHeaderPro
           isLocating={location.isLocating}
           onLocate={location.locateDevice}
           onSearch={onSearch}
+        />
+      )}
+      {list.error && list.nearbyCafes.length > 0 && (
+        <Banner
+          tone="danger"
+          message={t('discover.updateFailed')}
+          action={{ label: t('common.retry'), onPress: list.refetch }}
         />
       )}
       {focus && hasControls && (

@@ -147,14 +147,14 @@ describe('location', () => {
       .mocked(Location.getCurrentPositionAsync)
       .mockRejectedValue(new Error('Location services are disabled'));
     await renderScreen(DiscoverScreen);
-    expect(await screen.findByRole('button', { name: 'Search for a place' })).toBeTruthy();
+    expect(await screen.findByRole('button', { name: 'Search for a place' })).toBeOnTheScreen();
   });
 
   test('falls back to search after 8 seconds without an answer', async () => {
     jest.mocked(Location.getCurrentPositionAsync).mockReturnValue(new Promise(() => {}));
     await renderScreen(DiscoverScreen);
     await act(() => jest.advanceTimersByTimeAsync(8000));
-    expect(await screen.findByText('We could not find your location')).toBeTruthy();
+    expect(await screen.findByText('We could not find your location')).toBeOnTheScreen();
   });
 
   test('uses the last known position while the current one is pending', async () => {
@@ -185,6 +185,15 @@ describe('search', () => {
     await userEvent.type(screen.getByRole('searchbox'), 'fern');
     await screen.findByText(/cannot be reached/);
     expect(await findCafeNames()).toEqual(['Café Fern']);
+  });
+
+  test('offers an earlier search again', async () => {
+    await renderScreen(DiscoverScreen);
+    await userEvent.type(screen.getByRole('searchbox'), 'Gohlis', { submitEditing: true });
+    await screen.findByRole('heading', { name: 'Gohlis, Leipzig' });
+
+    await fireEventAsync(screen.getByRole('searchbox'), 'focus');
+    expect(screen.getByRole('button', { name: 'Gohlis, Leipzig, Sachsen' })).toBeOnTheScreen();
   });
 
   test('reports no failure for half a postcode', async () => {
@@ -228,6 +237,14 @@ describe('the WebView', () => {
     await renderWithConsent();
     await postFromPage({ type: 'error' });
     expect(await screen.findByRole('button', { name: 'Pin: Café Nah' })).toBeOnTheScreen();
+  });
+
+  test('is mounted again after the system ends its process', async () => {
+    await renderWithConsent();
+    const terminatedWebView = queryWebView()!;
+    await act(() => terminatedWebView.props.onRenderProcessGone());
+    expect(terminatedWebView).not.toBeOnTheScreen();
+    expect(queryWebView()).toBeOnTheScreen();
   });
 
   test('times out if the page never answers', async () => {
