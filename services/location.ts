@@ -3,7 +3,7 @@ import * as Location from 'expo-location';
 import { MINUTE_MS } from '@/lib/berlinTime';
 import type { Coordinates } from '@/types/geo';
 
-export type LocationPermission = 'granted' | 'undetermined' | 'denied';
+type LocationPermission = 'granted' | 'undetermined' | 'denied';
 
 const POSITION_TIMEOUT_MS = 8000;
 const MAX_LAST_POSITION_AGE_MS = 10 * MINUTE_MS;

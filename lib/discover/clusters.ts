@@ -14,7 +14,7 @@ type MapPoint = CafeCount & { card?: CafeCard };
 /** `city` is the cluster's main city, and `cityCount` a lower bound for its share of `count`. */
 type ClusterTotals = Pick<CafeCount, 'city' | 'count'> & { cityCount: number };
 
-export type ClusterIndex = Supercluster<MapPoint, ClusterTotals>;
+type ClusterIndex = Supercluster<MapPoint, ClusterTotals>;
 
 export interface Cluster extends Omit<MapPoint, 'city'> {
   /** Undefined if no city has most of the cafés. */

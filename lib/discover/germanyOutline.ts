@@ -22,3 +22,8 @@ const CORNERS: [lat: number, lng: number][] = [
 
 /** A rough outline of Germany, for orientation on the zoomed-out plain ground. */
 export const GERMANY_OUTLINE: Coordinates[] = CORNERS.map(([lat, lng]) => ({ lat, lng }));
+
+/** True outside Germany's bounding box. */
+export function isFarAbroad({ lat, lng }: Coordinates): boolean {
+  return lat < 47.2 || lat > 55.1 || lng < 5.8 || lng > 15.1;
+}

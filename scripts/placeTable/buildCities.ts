@@ -8,7 +8,7 @@ import type { Coordinates, StateCode } from '@/types/geo';
 import { readCityNames, readPostcodePositions, type Settlement, type Station } from './sources';
 import { EXCLAVE_POSTCODES, SUBSTITUTE_POSTCODES } from './supplements';
 
-export interface PostcodeRow extends Coordinates {
+interface PostcodeRow extends Coordinates {
   code: string;
   /** Empty for a retired postcode. */
   cityNames: string[];

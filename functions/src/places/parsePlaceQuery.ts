@@ -10,7 +10,7 @@ import { findPostcodePlaces } from './postcodePlaces';
 import { STATE_NAMES } from './states';
 import { endsWithStreetType, isStreetType } from './streets';
 
-export interface ParsedPlaceQuery {
+interface ParsedPlaceQuery {
   /** Best first. */
   places: Place[];
   /** The part of the query that names no place; empty if there is none. */

@@ -10,6 +10,7 @@ import { useIsOnline } from '@/hooks/useIsOnline';
 import { sumCountsByCity } from '@/lib/discover/cafeCounts';
 import { listNearestCities, listVisibleCities } from '@/lib/discover/cityList';
 import { isZoomedOut } from '@/lib/discover/focus';
+import { isFarAbroad } from '@/lib/discover/germanyOutline';
 import { useLocale } from '@/locales/useLocale';
 import { focusPlace } from '@/store/discoverStore';
 import type { Coordinates } from '@/types/geo';
@@ -81,15 +82,25 @@ export function DiscoverListFallback({
   if (isOnline && !list.isComplete) return <QueryFallback query={list} />;
   if (list.nearbyCafes.length > 0) return <NoMatchCard discover={discover} />;
 
-  return (
+  const nearestCities = (
+    <CityList
+      title={t(isOnline ? 'discover.nearestCities' : 'discover.savedCities')}
+      cities={listNearestCities(cities, camera)}
+      onSelect={focusCity}
+    />
+  );
+  if (!isOnline) return cities.length > 0 ? nearestCities : <QueryFallback query={list} />;
+
+  // Cafés abroad cannot join, so there the way to a partner café comes first.
+  return isFarAbroad(camera) ? (
     <>
-      {isOnline && <NoCafesCard position={isZoomedOut(focus) ? null : focus} />}
-      {!isOnline && cities.length === 0 && <QueryFallback query={list} />}
-      <CityList
-        title={t(isOnline ? 'discover.nearestCities' : 'discover.savedCities')}
-        cities={listNearestCities(cities, camera)}
-        onSelect={focusCity}
-      />
+      {nearestCities}
+      <NoCafesCard position={null} />
+    </>
+  ) : (
+    <>
+      <NoCafesCard position={isZoomedOut(focus) ? null : focus} />
+      {nearestCities}
     </>
   );
 }
