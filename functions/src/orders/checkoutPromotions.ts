@@ -1,4 +1,4 @@
-import type { Query } from 'firebase-admin/firestore';
+import { Filter, type Query } from 'firebase-admin/firestore';
 
 import { RequestError } from '@/lib/api/requestError';
 import { getBerlinDate } from '@/lib/berlinTime';
@@ -23,10 +23,11 @@ export function getBudgetLimit({ budgetCents, discountedCents }: Promotion): Bud
 
 /** Returns the café's own matches, then the app-wide ones. */
 async function findInScope(query: Query<Promotion>, cafeId: string): Promise<Promotion[]> {
-  const snapshots = await Promise.all(
-    [cafeId, null].map((scope) => query.where('cafeId', '==', scope).get()),
-  );
-  return snapshots.flatMap(({ docs }) => docs.map((document) => document.data()));
+  const scopes = [cafeId, null];
+  const filters = scopes.map((scope) => Filter.where('cafeId', '==', scope));
+  const { docs } = await query.where(Filter.or(...filters)).get();
+  const promotions = docs.map((document) => document.data());
+  return scopes.flatMap((scope) => promotions.filter((promotion) => promotion.cafeId === scope));
 }
 
 async function isUsable(

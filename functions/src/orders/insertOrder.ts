@@ -1,8 +1,6 @@
 import type { Firestore, Transaction } from 'firebase-admin/firestore';
 
 import { RequestError } from '@/lib/api/requestError';
-import { collectionPaths } from '@/lib/collectionPaths';
-import { MAX_UNPAID_ORDERS } from '@/lib/orderLimits';
 import type { Cafe } from '@/types/cafe';
 import type { Order } from '@/types/order';
 import type { Promotion } from '@/types/promotion';
@@ -13,17 +11,13 @@ import { writeOrderCredit } from '../credit/orderCredit';
 import { retryOnClaimConflict } from './claims';
 import { countPromotionUse, hasCustomerUsesLeft, runWithReservedBudget } from './promotionUses';
 import { claimSlotHold } from './slotHolds';
+import {
+  getUnpaidOrderList,
+  requireUnpaidOrdersBelowLimit,
+  writeUnpaidOrderList,
+} from './unpaidOrders';
 
 export type OrderDraft = Order & { customerId: string };
-
-async function requireUnpaidOrdersBelowLimit(db: Firestore, customerId: string): Promise<void> {
-  const snapshot = await getOrders(db)
-    .where('customerId', '==', customerId)
-    .where('status', '==', 'pending_payment')
-    .count()
-    .get();
-  if (snapshot.data().count >= MAX_UNPAID_ORDERS) throw new RequestError('too_many_unpaid_orders');
-}
 
 async function writeNewOrder(
   db: Firestore,
@@ -34,16 +28,14 @@ async function writeNewOrder(
 ): Promise<Order> {
   const { customerId, creditCents } = draft;
   const orderReference = getOrders(db).doc(draft.id);
-  // Reading and writing this document serializes the checkouts of one customer.
-  const checkoutLock = db.collection(collectionPaths.rateLimits(customerId)).doc('checkout');
-  const [user, existingOrder] = await transaction.getAll<object, object>(
+  const [user, existingOrder, unpaidOrderList] = await transaction.getAll<object, object>(
     getUsers(db).doc(customerId),
     orderReference,
-    checkoutLock,
+    getUnpaidOrderList(db, customerId),
   );
   if (!user?.exists) throw new RequestError('unauthenticated');
   if (existingOrder?.exists) throw new RequestError('order_state_changed');
-  await requireUnpaidOrdersBelowLimit(db, customerId);
+  requireUnpaidOrdersBelowLimit(unpaidOrderList);
   if (creditCents > 0) await requireCredit(db, transaction, customerId, creditCents);
   if (promotion && !(await hasCustomerUsesLeft(db, customerId, promotion, transaction))) {
     throw new RequestError('promo_code_exhausted');
@@ -51,7 +43,7 @@ async function writeNewOrder(
 
   const order = { ...draft, slotHoldId: await claimSlotHold(db, transaction, cafe, draft) };
   transaction.create(orderReference, order);
-  transaction.set(checkoutLock, { orderId: order.id });
+  writeUnpaidOrderList(db, transaction, order);
   writeOrderCredit(db, transaction, order, 'order', order.createdAt);
   countPromotionUse(db, transaction, order);
   return order;

@@ -1,7 +1,6 @@
 import type { Firestore, Query } from 'firebase-admin/firestore';
 
 import { RequestError } from '@/lib/api/requestError';
-import { canTakeOrders } from '@/lib/cafeStatus';
 import type { Cafe } from '@/types/cafe';
 import type { Order } from '@/types/order';
 
@@ -21,12 +20,6 @@ export async function requireCustomerOrder(
 export async function requireCafe(db: Firestore, cafeId: string): Promise<Cafe> {
   const cafe = (await getCafes(db).doc(cafeId).get()).data();
   if (!cafe) throw new RequestError('cafe_not_found');
-  return cafe;
-}
-
-export async function requireAcceptingCafe(db: Firestore, cafeId: string): Promise<Cafe> {
-  const cafe = await requireCafe(db, cafeId);
-  if (!canTakeOrders(cafe)) throw new RequestError('cafe_not_accepting');
   return cafe;
 }
 

@@ -4,7 +4,6 @@ import type { CallableRequest, CallableResponse } from '@/lib/api/callables';
 import { hasReason } from '@/lib/api/requestError';
 import { getBerlinDate } from '@/lib/berlinTime';
 import { getPayPalCents } from '@/lib/pricing';
-import type { Cafe } from '@/types/cafe';
 import type { Order } from '@/types/order';
 
 import type { Actor } from '../core/authorization';
@@ -14,9 +13,7 @@ import { reconcileOrder } from '../payments/reconcileOrder';
 import { toAppliedPromotion } from './checkoutPromotions';
 import { getNextCheckAt } from './deadlines';
 import { insertOrder, type OrderDraft } from './insertOrder';
-import { requireAcceptingCafe } from './lookups';
-import { type OrderPricing, priceOrder } from './priceOrder';
-import { requireValidSlot } from './slotHolds';
+import { type ValidCheckout, validateCheckout } from './validateCheckout';
 
 type OrderRequest = CallableRequest<'placeOrder'>;
 
@@ -31,10 +28,10 @@ function getOrderId(customerId: string, requestId: string): string {
 function buildDraft(
   customer: Actor,
   request: OrderRequest,
-  { name, street, postcode, city, lat, lng }: Cafe,
-  { lines, promotion, totals }: OrderPricing,
+  { cafe, lines, promotion, totals }: ValidCheckout,
   now: number,
 ): OrderDraft {
+  const { name, street, postcode, city, lat, lng } = cafe;
   const draft: OrderDraft = {
     id: getOrderId(customer.id, request.requestId),
     customerId: customer.id,
@@ -77,31 +74,30 @@ async function createOrder(
   customer: Actor,
   request: OrderRequest,
 ): Promise<Order> {
-  const now = context.now();
-  const cafe = await requireAcceptingCafe(context.db, request.cafeId);
-  requireValidSlot(cafe, request.pickupAt, now);
-  const pricing = await priceOrder(context, customer.id, request);
-  const draft = buildDraft(customer, request, cafe, pricing, now);
+  const checkout = await validateCheckout(context, customer.id, request);
+  const draft = buildDraft(customer, request, checkout, context.now());
   try {
-    return await insertOrder(context.db, draft, cafe, pricing.promotion);
+    return await insertOrder(context.db, draft, checkout.cafe, checkout.promotion);
   } catch (error) {
-    // If an automatic promotion ran out meanwhile, pricing again refuses with the new total.
-    if (hasReason(error, 'promo_code_exhausted')) await priceOrder(context, customer.id, request);
+    // If an automatic promotion ran out meanwhile, validating again refuses with the new total.
+    if (hasReason(error, 'promo_code_exhausted')) {
+      await validateCheckout(context, customer.id, request);
+    }
     throw error;
   }
 }
 
-async function findOrCreateOrder(
+async function createOrFindOrder(
   context: ServerContext,
   customer: Actor,
   request: OrderRequest,
 ): Promise<Order> {
-  const reference = getOrders(context.db).doc(getOrderId(customer.id, request.requestId));
   try {
-    return (await reference.get()).data() ?? (await createOrder(context, customer, request));
+    return await createOrder(context, customer, request);
   } catch (error) {
-    // A concurrent call with the same `requestId` may have created the order.
-    const order = (await reference.get()).data();
+    // Whatever a repeated request fails on, it gets the order that its `requestId` created.
+    const orderId = getOrderId(customer.id, request.requestId);
+    const order = (await getOrders(context.db).doc(orderId).get()).data();
     if (!order) throw error;
     return order;
   }
@@ -112,6 +108,6 @@ export async function placeOrder(
   customer: Actor,
   request: OrderRequest,
 ): Promise<CallableResponse<'placeOrder'>> {
-  const order = await findOrCreateOrder(context, customer, request);
+  const order = await createOrFindOrder(context, customer, request);
   return { order: getPayPalCents(order) === 0 ? await reconcileOrder(context, order) : order };
 }

@@ -3,6 +3,7 @@ import type { Firestore, Transaction } from 'firebase-admin/firestore';
 
 import { RequestError } from '@/lib/api/requestError';
 import { createRange, groupBy } from '@/lib/arrays';
+import { canTakeOrders } from '@/lib/cafeStatus';
 import { collectionPaths } from '@/lib/collectionPaths';
 import { pickupSlots } from '@/lib/pickupSlots';
 import type { Cafe } from '@/types/cafe';
@@ -11,6 +12,7 @@ import type { Order } from '@/types/order';
 import { queryActiveOrders } from './lookups';
 
 export function requireValidSlot(cafe: Cafe, pickupAt: number, now: number): void {
+  if (!canTakeOrders(cafe)) throw new RequestError('cafe_not_accepting');
   const slots = pickupSlots(cafe, now);
   if (slots.length === 0) throw new RequestError('cafe_closed_today');
   if (!slots.includes(pickupAt)) throw new RequestError('slot_invalid');

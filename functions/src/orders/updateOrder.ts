@@ -14,6 +14,7 @@ import { notifyOrderChange } from './notifyOrderChange';
 import { claimPickupCode } from './pickupCodes';
 import { releasePromotionUse } from './promotionUses';
 import { releaseSlotHold } from './slotHolds';
+import { writeUnpaidOrderList } from './unpaidOrders';
 
 /** Returns the next version of the order, or the same object to write nothing. May run repeatedly. */
 type OrderChange = (order: Order, transaction: Transaction) => Order | Promise<Order>;
@@ -44,6 +45,9 @@ async function writeOrder(
   // Anonymizing an order must not subtract it from the customer's totals.
   writeTotals(db, transaction, { ...before, customerId: after.customerId }, after);
   if (after.slotHoldId !== before.slotHoldId) releaseSlotHold(db, transaction, before);
+  if (before.status === 'pending_payment' && after.status !== 'pending_payment') {
+    writeUnpaidOrderList(db, transaction, after);
+  }
   if (isVoid(after) && !isVoid(before)) {
     writeOrderCredit(db, transaction, after, 'order_return', now());
     await releasePromotionUse(db, transaction, after);

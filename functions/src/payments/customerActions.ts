@@ -6,7 +6,7 @@ import type { Order } from '@/types/order';
 
 import type { Actor } from '../core/authorization';
 import type { ServerContext } from '../core/context';
-import { requireAcceptingCafe, requireCustomerOrder } from '../orders/lookups';
+import { requireCafe, requireCustomerOrder } from '../orders/lookups';
 import { claimSlotHold, requireValidSlot } from '../orders/slotHolds';
 import { updateOrder } from '../orders/updateOrder';
 import { tryReconcileOrder } from './reconcileOrder';
@@ -49,7 +49,7 @@ export async function acceptPickupSlot(
     const accepted: Order = { ...current, pickupAt, paymentState: 'awaiting_approval' };
     if (pickupAt === current.pickupAt) return accepted;
 
-    const cafe = await requireAcceptingCafe(db, current.cafeId);
+    const cafe = await requireCafe(db, current.cafeId);
     requireValidSlot(cafe, pickupAt, context.now());
     if (getBerlinDate(pickupAt) !== current.pickupDate) throw new RequestError('slot_invalid');
     return { ...accepted, slotHoldId: await claimSlotHold(db, transaction, cafe, accepted) };

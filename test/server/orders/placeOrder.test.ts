@@ -118,6 +118,13 @@ test('concurrent checkouts cannot exceed the limit of unpaid orders', async () =
   ]);
 });
 
+test('paid and cancelled orders do not count as unpaid', async () => {
+  await flow.createPaidOrder();
+  await flow.cancelOrder(await flow.placeOrder());
+  for (let count = 1; count < MAX_UNPAID_ORDERS; count++) await flow.placeOrder();
+  await expect(flow.placeOrder()).resolves.toBeDefined();
+});
+
 test.each(['createPayPalOrder', 'capturePayPalOrder', 'acceptPickupSlot', 'cancelOrder'] as const)(
   "%s does not reach another customer's order",
   async (name) => {
