@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useController, useFormContext } from 'react-hook-form';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import {
   AVAILABILITY_STATUSES,
@@ -16,7 +16,7 @@ import { type Allergen, allergenSchema, type VatRate } from '@/types/menu';
 import { FormSegmentedControl } from '../editor/FormControls';
 import { Chip } from '../ui/Chip';
 import { FieldFrame, type FieldFrameProps } from '../ui/form/FieldFrame';
-import { Row } from '../ui/Stack';
+import { SegmentedControl } from '../ui/SegmentedControl';
 
 // The fields that an item and its options have in common.
 
@@ -35,9 +35,9 @@ export function ChipField({
 }: FieldFrameProps & { role: 'radiogroup' | 'group'; children: ReactNode }): ReactNode {
   return (
     <FieldFrame {...frameProps}>
-      <Row wrap role={role} aria-label={frameProps.label} style={styles.chips}>
+      <View role={role} aria-label={frameProps.label} style={styles.chips}>
         {children}
-      </Row>
+      </View>
     </FieldFrame>
   );
 }
@@ -57,6 +57,7 @@ export function AvailabilityField({
     { available: available.value, soldOutOn: soldOutOn.value },
     today,
   );
+  const label = t('menuEditor.availability');
 
   const setStatus = (status: AvailabilityStatus): void => {
     const availability = toAvailability(status, today);
@@ -65,20 +66,9 @@ export function AvailabilityField({
   };
 
   return (
-    <ChipField
-      role="radiogroup"
-      label={t('menuEditor.availability')}
-      hint={t(`menuEditor.statusHints.${currentStatus}`)}
-    >
-      {AVAILABILITY_STATUSES.map((status) => (
-        <Chip
-          key={status}
-          label={t(`menuEditor.status.${status}`)}
-          selected={status === currentStatus}
-          onPress={() => setStatus(status)}
-        />
-      ))}
-    </ChipField>
+    <FieldFrame label={label} hint={t(`menuEditor.statusHints.${currentStatus}`)}>
+      <SegmentedControl label={label} options={AVAILABILITY_STATUSES.map((value) => ({ value, label: t(`menuEditor.shortStatus.${value}`) }))} value={currentStatus} onChange={setStatus} />
+    </FieldFrame>
   );
 }
 
@@ -143,4 +133,4 @@ export function VatField({ prefix }: { prefix: PathPrefix }): ReactNode {
 }
 
 // A chip's touch target already spaces the rows.
-const styles = StyleSheet.create({ chips: { rowGap: 0, columnGap: 6 } });
+const styles = StyleSheet.create({ chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 6 } });

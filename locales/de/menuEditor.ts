@@ -31,6 +31,7 @@ export const menuEditorTexts: typeof englishTexts = {
     moveDown: 'Nach unten: {{name}}',
     availability: 'Verfügbarkeit',
     status: { available: 'Verfügbar', soldOutToday: 'Heute ausverkauft', off: 'Ausgeschaltet' },
+    shortStatus: { available: 'An', soldOutToday: 'Heute ausverkauft', off: 'Aus' },
     statusHints: {
       available: 'Gäste können es bestellen',
       soldOutToday: 'Ist morgen von selbst wieder da',

@@ -29,6 +29,7 @@ export const menuEditorTexts = {
     moveDown: 'Move down: {{name}}',
     availability: 'Availability',
     status: { available: 'Available', soldOutToday: 'Sold out today', off: 'Switched off' },
+    shortStatus: { available: 'On', soldOutToday: 'Sold out today', off: 'Off' },
     statusHints: {
       available: 'Guests can order it',
       soldOutToday: 'Comes back by itself tomorrow',
