@@ -4,6 +4,9 @@ import { Card } from '../ui/Card';
 import { Column, Row } from '../ui/Stack';
 import { Text } from '../ui/Text';
 
+/** What fits on one line beside the picture on a small phone. */
+const MAX_LARGE_TITLE_LENGTH = 12;
+
 interface HeroCardProps {
   label?: string;
   title: string;
@@ -23,7 +26,7 @@ export function HeroCard({ label, title, message, picture, children }: HeroCardP
               {label}
             </Text>
           )}
-          <Text variant="subtitle">{title}</Text>
+          <Text variant={title.length > MAX_LARGE_TITLE_LENGTH ? 'heading' : 'subtitle'}>{title}</Text>
           {!!message && (
             <Text variant="support" color="cream">
               {message}
