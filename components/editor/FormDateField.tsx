@@ -1,6 +1,8 @@
 import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 
+import { calendarDateSchema } from '@/lib/api/cafes';
+import { formatDate } from '@/lib/dateFormat';
 import { getFieldErrorText } from '@/locales/errorText';
 import { useLocale } from '@/locales/useLocale';
 
@@ -14,10 +16,12 @@ interface FormDateFieldProps extends Pick<FieldFrameProps, 'label' | 'hideLabel'
 }
 
 export function FormDateField({ name, minDate, ...frameProps }: FormDateFieldProps): ReactNode {
-  const { t } = useLocale();
+  const { t, language } = useLocale();
   const { field, fieldState } = useController({ name });
+  const date = calendarDateSchema.safeParse(field.value).data;
+  const hint = date && formatDate(date, 'weekdayDayMonth', language);
   return (
-    <FieldFrame {...frameProps} error={getFieldErrorText(fieldState.error?.message, t)}>
+    <FieldFrame {...frameProps} hint={hint} error={getFieldErrorText(fieldState.error?.message, t)}>
       <DateInput
         label={frameProps.label}
         value={field.value}

@@ -26,7 +26,9 @@ export function HeroCard({ label, title, message, picture, children }: HeroCardP
               {label}
             </Text>
           )}
-          <Text variant={title.length > MAX_LARGE_TITLE_LENGTH ? 'heading' : 'subtitle'}>{title}</Text>
+          <Text variant={title.length > MAX_LARGE_TITLE_LENGTH ? 'heading' : 'subtitle'}>
+            {title}
+          </Text>
           {!!message && (
             <Text variant="support" color="cream">
               {message}

@@ -30,7 +30,7 @@ function ExceptionCard({ index, today, onRemove }: ExceptionCardProps): ReactNod
 
   return (
     <Card>
-      <Row>
+      <Row align="flex-start">
         <Column grow>
           <FormDateField name={`${path}.date`} label={name} hideLabel minDate={today} />
         </Column>

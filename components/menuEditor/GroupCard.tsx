@@ -14,7 +14,7 @@ import { Column, Row } from '../ui/Stack';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 import { GroupEditor } from './GroupEditor';
-import { MoveButtons } from './MenuRows';
+import { MoveButtons } from './MoveButtons';
 
 interface GroupCardProps {
   index: number;
@@ -84,7 +84,8 @@ export function GroupCard({
             <Button
               size="small"
               variant="danger"
-              label={t('itemEditor.removeGroup')}
+              label={t('common.remove')}
+              accessibilityLabel={t('itemEditor.removeGroup')}
               onPress={onRemove}
               style={styles.removeButton}
             />

@@ -39,9 +39,11 @@ function OptionFields({ path, option, index, today, onOpenSheet }: OptionFieldsP
   const fieldLabel = t('itemEditor.optionName', { number: index + 1 });
   const name = option.label.trim() || fieldLabel;
   const status = getAvailabilityStatus(option, today);
+  const allergenNames = option.allergens?.map((allergen) => t(`allergens.${allergen}`));
   const notes = [
     option.isDefault && t('itemEditor.isDefault'),
     status !== 'available' && t(`menuEditor.status.${status}`),
+    !!allergenNames?.length && t('itemOptions.allergens', { names: allergenNames.join(', ') }),
   ];
 
   return (
@@ -111,7 +113,7 @@ export function GroupEditor({ path, today }: { path: GroupPath; today: string })
   return (
     <>
       <FormTextField control={control} name={`${path}.label`} label={t('itemEditor.groupName')} />
-      <Column gap="sm">
+      <Column gap="md">
         <Row aria-hidden justify="space-between" style={styles.columnTitles}>
           <Text variant="support" color="secondary">
             {t('itemEditor.option')}
@@ -172,7 +174,7 @@ export function GroupEditor({ path, today }: { path: GroupPath; today: string })
 }
 
 const styles = StyleSheet.create({
-  columnTitles: { paddingRight: layout.touchTarget - spacing.md },
+  columnTitles: { paddingRight: layout.touchTarget - spacing.md, marginBottom: -spacing.sm },
   surchargeTitle: { minWidth: SURCHARGE_WIDTH },
   surcharge: { width: SURCHARGE_WIDTH },
   // The button's padding extends into the row's gap and the card's padding.

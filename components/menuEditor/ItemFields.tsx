@@ -67,7 +67,15 @@ export function AvailabilityField({
 
   return (
     <FieldFrame label={label} hint={t(`menuEditor.statusHints.${currentStatus}`)}>
-      <SegmentedControl label={label} options={AVAILABILITY_STATUSES.map((value) => ({ value, label: t(`menuEditor.shortStatus.${value}`) }))} value={currentStatus} onChange={setStatus} />
+      <SegmentedControl
+        label={label}
+        options={AVAILABILITY_STATUSES.map((value) => ({
+          value,
+          label: t(`menuEditor.shortStatus.${value}`),
+        }))}
+        value={currentStatus}
+        onChange={setStatus}
+      />
     </FieldFrame>
   );
 }
@@ -133,4 +141,6 @@ export function VatField({ prefix }: { prefix: PathPrefix }): ReactNode {
 }
 
 // A chip's touch target already spaces the rows.
-const styles = StyleSheet.create({ chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 6 } });
+const styles = StyleSheet.create({
+  chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 6 },
+});

@@ -21,7 +21,8 @@ import { SegmentedControl } from '../ui/SegmentedControl';
 import { Switch } from '../ui/Switch';
 import { Text } from '../ui/Text';
 import { AvailabilitySheet } from './AvailabilitySheet';
-import { ItemRow, MoveButtons, SharedOptionRow } from './MenuRows';
+import { ItemRow, SharedOptionRow } from './MenuRows';
+import { MoveButtons } from './MoveButtons';
 
 const VIEWS = ['items', 'options', 'order'] as const;
 

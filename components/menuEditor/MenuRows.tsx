@@ -15,8 +15,7 @@ import type { MenuItem } from '@/types/menu';
 import { ItemTile } from '../illustrations/ItemTile';
 import { Badge } from '../ui/Badge';
 import { Card } from '../ui/Card';
-import { IconButton } from '../ui/IconButton';
-import { Column, Row } from '../ui/Stack';
+import { Column } from '../ui/Stack';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 
@@ -102,35 +101,6 @@ export function SharedOptionRow({
       </Column>
       {control}
     </Card>
-  );
-}
-
-interface MoveButtonsProps {
-  name: string;
-  index: number;
-  entryCount: number;
-  onMove: (toIndex: number) => void;
-}
-
-export function MoveButtons({ name, index, entryCount, onMove }: MoveButtonsProps): ReactNode {
-  const { t } = useLocale();
-  return (
-    <Row gap="xs">
-      <IconButton
-        icon="arrow-up"
-        label={t('menuEditor.moveUp', { name })}
-        haptic="tick"
-        disabled={index === 0}
-        onPress={() => onMove(index - 1)}
-      />
-      <IconButton
-        icon="arrow-down"
-        label={t('menuEditor.moveDown', { name })}
-        haptic="tick"
-        disabled={index === entryCount - 1}
-        onPress={() => onMove(index + 1)}
-      />
-    </Row>
   );
 }
 

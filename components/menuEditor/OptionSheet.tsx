@@ -12,7 +12,7 @@ import { ListRow } from '../ui/ListRow';
 import { Sheet } from '../ui/sheet/Sheet';
 import { Switch } from '../ui/Switch';
 import { AllergenField, AvailabilityField, type GroupPath, VatField } from './ItemFields';
-import { MoveButtons } from './MenuRows';
+import { MoveButtons } from './MoveButtons';
 
 interface OptionSheetProps {
   groupPath: GroupPath;

@@ -89,7 +89,7 @@ export function createNextException(
   exceptions: HoursValues['exceptions'],
   today: string,
 ): HoursValues['exceptions'][number] {
-  const lastDate = exceptions.at(-1)?.date || today;
+  const lastDate = exceptions.reduce((latest, { date }) => (date > latest ? date : latest), today);
   return { date: addDays(lastDate, 1), ...createDayValues([]) };
 }
 

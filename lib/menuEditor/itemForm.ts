@@ -13,7 +13,6 @@ import { createTextSchema, withReason } from '../api/fields';
 import { getDefaultVatRate } from '../starterMenu/createStarterMenu';
 import { getLabelKey } from './availability';
 import { CATEGORY_ILLUSTRATIONS } from './illustrations';
-import { getNextSortIndex, type ItemChange } from './itemChanges';
 import { getMinPriceCents } from './optionGroups';
 import { formatPriceInput, priceDeltaSchema, priceSchema } from './priceInput';
 
@@ -129,23 +128,4 @@ export function createOptionValues(id: string): OptionValues {
     available: true,
     soldOutOn: null,
   };
-}
-
-/**
- * Returns only the fields that differ from `original`, so that a save keeps what another device
- * has changed since the form opened. An item that is new to its category goes last.
- */
-export function getItemChange(
-  original: MenuItem | undefined,
-  edited: MenuItem,
-  menu: readonly MenuItem[],
-): ItemChange {
-  const item =
-    edited.category === original?.category
-      ? edited
-      : { ...edited, sortIndex: getNextSortIndex(menu) };
-  const changedKeys = menuItemSchema
-    .keyof()
-    .options.filter((key) => JSON.stringify(item[key]) !== JSON.stringify(original?.[key]));
-  return { ...Object.fromEntries(changedKeys.map((key) => [key, item[key]])), id: item.id };
 }

@@ -18,7 +18,7 @@ export const cafeTexts: typeof englishTexts = {
     benefits: {
       prepaid: {
         title: 'Vorab bestellt und bezahlt',
-        detail: 'Gäste zahlen per PayPal und holen ab.',
+        detail: 'Deine Gäste zahlen per PayPal.',
       },
       commission: { title: 'Keine Provision', detail: 'Auch die PayPal-Gebühr trägt Vorbohne.' },
       hardware: { title: 'Keine neuen Geräte', detail: 'Dein Handy oder Tablet genügt.' },
@@ -26,8 +26,8 @@ export const cafeTexts: typeof englishTexts = {
     signUp: 'Mein Café registrieren',
     signIn: 'Ich habe schon ein Konto',
     openApp: 'Zur App',
-    customerNotice: 'Du bist als Gast angemeldet. Ein Café braucht ein eigenes Konto.',
-    signOut: 'Abmelden und Café registrieren',
+    customerNotice:
+      'Ein Café braucht ein eigenes Konto. Melde dich dafür ab, der Code bleibt gespeichert.',
     partnerNotice: 'Dein Café ist schon bei Vorbohne. Eine Einladung gilt für neue Cafés.',
     invalidCode: 'Der Code in diesem Link ist unvollständig. Du kannst dich ohne ihn registrieren.',
   },
@@ -39,7 +39,7 @@ export const cafeTexts: typeof englishTexts = {
     hints: {
       address: 'Dein Name und dein Pin auf dem Stadtplan',
       hours: 'Wann Gäste abholen können',
-      menu: 'Zehn Klassiker mit Größen und Milchsorten, frei änderbar',
+      menu: 'Zehn Klassiker, frei änderbar',
     },
     done: 'Erledigt',
     addAddress: 'Mein Café einrichten',

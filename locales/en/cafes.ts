@@ -25,8 +25,8 @@ export const cafeTexts = {
     signUp: 'Sign up my café',
     signIn: 'I already have an account',
     openApp: 'Go to the app',
-    customerNotice: 'You are signed in as a customer. A café needs an account of its own.',
-    signOut: 'Sign out and sign up my café',
+    customerNotice:
+      'A café needs an account of its own. Sign out to create it; the code stays saved.',
     partnerNotice: 'Your café is already on Vorbohne. An invitation is for new cafés.',
     invalidCode: 'The code in this link is incomplete. You can sign up without it.',
   },

@@ -54,11 +54,7 @@ export function JoinInvitationScreen({
       return (
         <>
           <Banner tone="muted" message={t('joinInvitation.customerNotice')} />
-          <Button
-            label={t('joinInvitation.signOut')}
-            loading={signOut.isPending}
-            onPress={switchAccount}
-          />
+          <Button label={t('auth.signOut')} loading={signOut.isPending} onPress={switchAccount} />
         </>
       );
     }

@@ -25,13 +25,8 @@ import { useOwnMenu } from '@/hooks/menuEditor/useOwnMenu';
 import { useNow } from '@/hooks/useNow';
 import { getBerlinDate, MINUTE_MS } from '@/lib/berlinTime';
 import { MAX_MENU_ITEMS } from '@/lib/menu';
-import type { ItemChange } from '@/lib/menuEditor/itemChanges';
-import {
-  createItemValues,
-  getItemChange,
-  itemFormSchema,
-  toItemValues,
-} from '@/lib/menuEditor/itemForm';
+import { getItemChange, type ItemChange } from '@/lib/menuEditor/itemChanges';
+import { createItemValues, itemFormSchema, toItemValues } from '@/lib/menuEditor/itemForm';
 import { useLocale } from '@/locales/useLocale';
 import type { MenuItem, OptionGroup } from '@/types/menu';
 import type { ScreenProps } from '@/types/routes';

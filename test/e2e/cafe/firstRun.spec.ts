@@ -2,7 +2,10 @@ import { getButton } from '../ordering/orderingSteps';
 import { expect, test } from '../support/fixtures';
 import { enterAddressAndHours, fillFields } from './cafeSteps';
 
-test('acceptance 2: a new café with hours and two items gets a pin for a nearby customer', async ({ server, openApp }) => {
+test('acceptance 2: a new café with hours and two items gets a pin for a nearby customer', async ({
+  server,
+  openApp,
+}) => {
   const page = await openApp(await server.createOperator());
   await enterAddressAndHours(page);
   await getButton(page, 'Add my own item').click();
@@ -21,12 +24,22 @@ test('acceptance 2: a new café with hours and two items gets a pin for a nearby
   await expect(getButton(customerPage, /^Croissant,.*€2\.10/)).toBeVisible();
 });
 
-test('an invitation link leads through the first run to the starter menu', async ({ server, openApp }) => {
-  const { referral } = await server.call(await server.createCustomer(), 'submitReferral', { cafeName: 'Lindenhof', city: 'Leipzig' });
+test('an invitation link leads through the first run to the starter menu', async ({
+  server,
+  openApp,
+}) => {
+  const { referral } = await server.call(await server.createCustomer(), 'submitReferral', {
+    cafeName: 'Lindenhof',
+    city: 'Leipzig',
+  });
 
   const page = await openApp(null, `/join/${referral?.invitationCode}`);
   await getButton(page, 'Sign up my café').click();
-  await fillFields(page, { Name: 'Jonas', 'E-mail': 'jonas@example.org', Password: 'correct horse' });
+  await fillFields(page, {
+    Name: 'Jonas',
+    'E-mail': 'jonas@example.org',
+    Password: 'correct horse',
+  });
   await getButton(page, 'Create account').click();
   await enterAddressAndHours(page);
   await getButton(page, 'Use the starter menu').click();

@@ -21,7 +21,11 @@ test('Small, Medium and Large keep their order after an edit', async ({ server, 
   await getButton(page, 'Preview').click();
   await getButton(page, 'End preview').waitFor();
   await getButton(page, /^Croissant,/).click();
-  await expect(page.getByRole('dialog').getByRole('radio')).toHaveText([/Small/, /Medium/, /Large/]);
+  await expect(page.getByRole('dialog').getByRole('radio')).toHaveText([
+    /Small/,
+    /Medium/,
+    /Large/,
+  ]);
 });
 
 test('one switch takes oat milk off every drink', async ({ server, openApp }) => {
@@ -34,8 +38,12 @@ test('one switch takes oat milk off every drink', async ({ server, openApp }) =>
   await getButton(page, /^Sold out today/).click();
 
   const readOatOptions = async () =>
-    (await server.readCollection('cafes/cafe-1/menuItems')).flatMap((item) => getSelectedOptions(item, ['oat']));
-  await expect.poll(readOatOptions).toMatchObject([{ soldOutOn: '2027-01-08' }, { soldOutOn: '2027-01-08' }]);
+    (await server.readCollection('cafes/cafe-1/menuItems')).flatMap((item) =>
+      getSelectedOptions(item, ['oat']),
+    );
+  await expect
+    .poll(readOatOptions)
+    .toMatchObject([{ soldOutOn: '2027-01-08' }, { soldOutOn: '2027-01-08' }]);
 });
 
 test('deleting hides an item, and undo restores it', async ({ server, openApp }) => {
@@ -54,12 +62,23 @@ test('deleting hides an item, and undo restores it', async ({ server, openApp })
 test('a malformed menu document is hidden from the customer', async ({ server, openApp }) => {
   const item = buildMenuItem({ id: 'filter' });
   const [sizeGroup] = item.optionGroups;
-  const textPriceOptions = sizeGroup?.options.map((option) => ({ ...option, priceDeltaCents: '60' }));
-  const malformedGroupLists = [[null], [{ ...sizeGroup, options: textPriceOptions }], [sizeGroup, sizeGroup]];
+  const textPriceOptions = sizeGroup?.options.map((option) => ({
+    ...option,
+    priceDeltaCents: '60',
+  }));
+  const malformedGroupLists = [
+    [null],
+    [{ ...sizeGroup, options: textPriceOptions }],
+    [sizeGroup, sizeGroup],
+  ];
   await server.createCafe();
   await server.seed(
     'cafes/cafe-1/menuItems',
-    malformedGroupLists.map((optionGroups, index) => ({ ...item, id: `malformed-${index}`, optionGroups })),
+    malformedGroupLists.map((optionGroups, index) => ({
+      ...item,
+      id: `malformed-${index}`,
+      optionGroups,
+    })),
   );
 
   const page = await openApp(await server.createCustomer(), '/cafe/cafe-1');

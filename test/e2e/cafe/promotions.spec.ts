@@ -8,9 +8,15 @@ test('a promotion from the form applies at checkout', async ({ server, openApp }
   await getButton(page, 'New promotion').click();
   await page.getByRole('radio', { name: 'Fixed amount' }).click();
   await page.getByRole('radio', { name: 'With a code' }).click();
-  await fillFields(page, { 'Discount in euros': '1,5', Code: 'Frühstück', 'Last day': '2027-01-08' });
+  await fillFields(page, {
+    'Discount in euros': '1,5',
+    Code: 'Frühstück',
+    'Last day': '2027-01-08',
+  });
   await getButton(page, 'Save promotion').click();
-  await expect(getButton(page, /^€1\.50 off, FRUEHSTUECK, Running, 8 Jan – 8 Jan 2027/)).toBeVisible();
+  await expect(
+    getButton(page, /^€1\.50 off, FRUEHSTUECK, Running, 8 Jan – 8 Jan 2027/),
+  ).toBeVisible();
 
   const customerPage = await openApp(await server.createCustomer(), '/cafe/cafe-1');
   await fillCart(customerPage);

@@ -42,7 +42,9 @@ describe('Café Profile', () => {
     await screen.findByText('Placed by you');
     await pressButton('Save');
 
-    await waitFor(() => expect(saveCafeProfile).toHaveBeenCalledWith(expect.objectContaining({ pin })));
+    await waitFor(() =>
+      expect(saveCafeProfile).toHaveBeenCalledWith(expect.objectContaining({ pin })),
+    );
   });
 
   test('explains a denied location permission', async () => {
@@ -55,7 +57,9 @@ describe('Café Profile', () => {
   test('names the city that the postcode belongs to', async () => {
     const params = { field: 'city', postcode: '04109', city: 'Leipzig' };
     await renderScreen(CafeProfileScreen, { user: OPERATOR });
-    jest.mocked(geocodeCafeAddress).mockRejectedValue(new RequestError('postcode_city_mismatch', params));
+    jest
+      .mocked(geocodeCafeAddress)
+      .mockRejectedValue(new RequestError('postcode_city_mismatch', params));
     await typeText('City', 'Dresden');
     expect(await screen.findByText(/04109 belongs to Leipzig/)).toBeOnTheScreen();
   });
@@ -89,7 +93,9 @@ describe('Opening hours', () => {
     await pressButton('Save');
 
     const openingHours = buildDailyHours('06:30', '18:00', [1, 2, 3, 4, 5]);
-    await waitFor(() => expect(saveCafeHours).toHaveBeenCalledWith(expect.objectContaining({ openingHours })));
+    await waitFor(() =>
+      expect(saveCafeHours).toHaveBeenCalledWith(expect.objectContaining({ openingHours })),
+    );
   });
 
   test('clears an overlap error when the other window is corrected', async () => {
@@ -101,17 +107,23 @@ describe('Opening hours', () => {
 
     await typeText('Monday: closes', '12');
 
-    await waitFor(() => expect(screen.queryByText(/overlap with another period/)).not.toBeOnTheScreen());
+    await waitFor(() =>
+      expect(screen.queryByText(/overlap with another period/)).not.toBeOnTheScreen(),
+    );
   });
 
   test('repeats the request once the warning about paid orders is confirmed', async () => {
-    jest.mocked(saveCafeHours).mockRejectedValueOnce(new RequestError('orders_outside_hours', { orderCount: 2 }));
+    jest
+      .mocked(saveCafeHours)
+      .mockRejectedValueOnce(new RequestError('orders_outside_hours', { orderCount: 2 }));
     await pressButton('Save');
     await screen.findByText(/outside the new hours: 2\./);
 
     await pressButton('Save anyway');
 
-    await waitFor(() => expect(saveCafeHours).toHaveBeenLastCalledWith(expect.objectContaining({ confirmed: true })));
+    await waitFor(() =>
+      expect(saveCafeHours).toHaveBeenLastCalledWith(expect.objectContaining({ confirmed: true })),
+    );
   });
 });
 

@@ -36,7 +36,9 @@ describe('Menu Editor', () => {
   test('marks an item as sold out today', async () => {
     await pressControl('switch', 'Available: Espresso');
     await pressButton(/^Sold out today/);
-    expect(await waitForChanges()).toEqual([{ id: 'espresso', available: true, soldOutOn: '2027-01-08' }]);
+    expect(await waitForChanges()).toEqual([
+      { id: 'espresso', available: true, soldOutOn: '2027-01-08' },
+    ]);
   });
 
   test('moves an item up', async () => {
@@ -60,7 +62,13 @@ describe('the item editor', () => {
     await typeText('Price including VAT', '3,5');
     await pressButton('Save item');
     expect(await waitForChanges()).toMatchObject([
-      { illustration: 'croissant', category: 'snack', vatRate: 7, priceCents: 350, allergens: null },
+      {
+        illustration: 'croissant',
+        category: 'snack',
+        vatRate: 7,
+        priceCents: 350,
+        allergens: null,
+      },
     ]);
   });
 
@@ -80,7 +88,9 @@ describe('the item editor', () => {
     await pressButton('Copy to other items');
     await pressControl('checkbox', /^Espresso/);
     await pressButton('Copy to 1 item');
-    expect(await waitForChanges()).toMatchObject([{ id: 'espresso', optionGroups: [{ label: 'Extras' }, { label: 'Milk' }] }]);
+    expect(await waitForChanges()).toMatchObject([
+      { id: 'espresso', optionGroups: [{ label: 'Extras' }, { label: 'Milk' }] },
+    ]);
   });
 
   test('explains an unknown item', async () => {
@@ -89,7 +99,9 @@ describe('the item editor', () => {
   });
 
   test('refuses a new item on a full menu', async () => {
-    const fullMenu = createRange(MAX_MENU_ITEMS).map((index) => buildMenuItem({ id: `item-${index}` }));
+    const fullMenu = createRange(MAX_MENU_ITEMS).map((index) =>
+      buildMenuItem({ id: `item-${index}` }),
+    );
     jest.mocked(watchMenu).mockReturnValue(createLiveQuery(fullMenu));
     await renderEditor();
     expect(await screen.findByText('Your menu is full')).toBeOnTheScreen();

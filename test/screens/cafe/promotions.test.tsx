@@ -38,7 +38,11 @@ describe('the list', () => {
     mockPromotions([buildPromotion()]);
     await renderScreen(PromotionsScreen, { user: OPERATOR });
     await pressControl('switch', 'Switched on: MORGEN10');
-    expect(jest.mocked(setPromotionActive).mock.lastCall?.[0]).toEqual({ scope: 'cafe', promotionId: 'promotion-1', active: false });
+    expect(jest.mocked(setPromotionActive).mock.lastCall?.[0]).toEqual({
+      scope: 'cafe',
+      promotionId: 'promotion-1',
+      active: false,
+    });
   });
 
   test("shows an admin the used part of an app-wide promotion's budget", async () => {
@@ -55,18 +59,26 @@ describe('the editor', () => {
   });
 
   test("saves the Berlin date that the platform's picker returns", async () => {
-    const picker = (Platform.OS === 'ios' ? DateTimePicker : DateTimePickerAndroid.open) as jest.Mock;
+    const picker = (
+      Platform.OS === 'ios' ? DateTimePicker : DateTimePickerAndroid.open
+    ) as jest.Mock;
     await pressButton(/^Last day/);
     await waitFor(() => expect(picker).toHaveBeenCalled());
 
-    await act(async () => picker.mock.lastCall[0].onValueChange({}, new Date('2027-02-13T23:30:00Z')));
+    await act(async () =>
+      picker.mock.lastCall[0].onValueChange({}, new Date('2027-02-13T23:30:00Z')),
+    );
     await pressButton('Save promotion');
 
-    await waitFor(() => expect(jest.mocked(savePromotion).mock.lastCall?.[0].endsAt).toBe('2027-02-14'));
+    await waitFor(() =>
+      expect(jest.mocked(savePromotion).mock.lastCall?.[0].endsAt).toBe('2027-02-14'),
+    );
   });
 
   test('shows the refusal of a code in use and keeps the typed code', async () => {
-    jest.mocked(savePromotion).mockRejectedValueOnce(new RequestError('promo_code_in_use', { field: 'code' }));
+    jest
+      .mocked(savePromotion)
+      .mockRejectedValueOnce(new RequestError('promo_code_in_use', { field: 'code' }));
     await pressControl('radio', 'With a code');
     await typeText('Code', 'morgen10');
     await pressButton('Save promotion');

@@ -29,11 +29,17 @@ describe('creating a café', () => {
     const { cafe } = await saveProfile(operator);
     expect(cafe.id).not.toBe(operator.id);
     expect(await server.readDocument(`users/${operator.id}`)).toMatchObject({ cafeId: cafe.id });
-    expect(await server.readDocument(`cafes/${cafe.id}`)).toEqual({ ...cafe, ownerId: operator.id });
+    expect(await server.readDocument(`cafes/${cafe.id}`)).toEqual({
+      ...cafe,
+      ownerId: operator.id,
+    });
   });
 
   test('geocodes an address as people type it', async () => {
-    const { cafe } = await saveProfile(await server.createOperator(), { postcode: ' D-80331', city: 'muenchen ' });
+    const { cafe } = await saveProfile(await server.createOperator(), {
+      postcode: ' D-80331',
+      city: 'muenchen ',
+    });
     expect(cafe).toMatchObject({ postcode: '80331', city: 'München', state: 'BY' });
     expect(getDistanceMeters(cafe, { lat: 48.1374, lng: 11.5755 })).toBeLessThan(1500);
   });
@@ -56,8 +62,13 @@ describe('creating a café', () => {
   });
 
   test('records the invitation code on its lead', async () => {
-    const { referral } = await server.call(await server.createCustomer(), 'submitReferral', { cafeName: 'Röstwerk', city: 'Leipzig' });
-    const { cafe } = await saveProfile(await server.createOperator(), { invitationCode: referral?.invitationCode });
+    const { referral } = await server.call(await server.createCustomer(), 'submitReferral', {
+      cafeName: 'Röstwerk',
+      city: 'Leipzig',
+    });
+    const { cafe } = await saveProfile(await server.createOperator(), {
+      invitationCode: referral?.invitationCode,
+    });
     expect(await server.readCollection('leads')).toMatchObject([{ invitedCafeIds: [cafe.id] }]);
   });
 
@@ -71,12 +82,16 @@ describe('creating a café', () => {
     [{ prepMinutes: 0 }, 'invalid_request'],
     [{ invitationCode: 'AAAA-2222' }, 'invitation_unknown'],
   ])('refuses %j with %s and stores nothing', async (overrides, reason) => {
-    await expect(saveProfile(await server.createOperator(), overrides)).rejects.toMatchObject({ reason });
+    await expect(saveProfile(await server.createOperator(), overrides)).rejects.toMatchObject({
+      reason,
+    });
     expect(await server.readCollection('cafes')).toEqual([]);
   });
 
   test('is forbidden for a customer', async () => {
-    await expect(saveProfile(await server.createCustomer())).rejects.toMatchObject({ reason: 'forbidden' });
+    await expect(saveProfile(await server.createCustomer())).rejects.toMatchObject({
+      reason: 'forbidden',
+    });
   });
 });
 
@@ -95,14 +110,19 @@ describe('updating a café', () => {
   });
 
   test('warns before a new address strands a paid order', async () => {
-    await expect(saveProfile(await createCafeWithPaidOrder(), { street: 'Hainstraße 9' })).rejects.toMatchObject({
+    await expect(
+      saveProfile(await createCafeWithPaidOrder(), { street: 'Hainstraße 9' }),
+    ).rejects.toMatchObject({
       reason: 'orders_at_old_address',
       params: { orderCount: 1 },
     });
   });
 
   test('saves the new address once the warning is confirmed', async () => {
-    const { cafe } = await saveProfile(await createCafeWithPaidOrder(), { street: 'Hainstraße 9', confirmed: true });
+    const { cafe } = await saveProfile(await createCafeWithPaidOrder(), {
+      street: 'Hainstraße 9',
+      confirmed: true,
+    });
     expect(cafe.street).toBe('Hainstraße 9');
   });
 

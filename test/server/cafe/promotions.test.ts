@@ -62,7 +62,9 @@ describe('saving a promotion', () => {
   test('refuses more active promotions than the limit', async () => {
     await server.seed(
       'promotions',
-      createRange(MAX_ACTIVE_PROMOTIONS).map((index) => buildPromotion({ id: `seeded-${index}`, code: null })),
+      createRange(MAX_ACTIVE_PROMOTIONS).map((index) =>
+        buildPromotion({ id: `seeded-${index}`, code: null }),
+      ),
     );
     await expect(savePromotion()).rejects.toMatchObject({ reason: 'promotion_limit_reached' });
   });
@@ -72,8 +74,13 @@ describe('a code', () => {
   const CODE_IN_USE = { reason: 'promo_code_in_use', params: { field: 'code' } };
 
   test('goes to one of two concurrent promotions of a café', async () => {
-    const results = await Promise.allSettled([savePromotion(), savePromotion({ promotionId: 'promotion-2', code: 'morgen 10' })]);
-    expect(results.filter(({ status }) => status === 'rejected')).toMatchObject([{ reason: CODE_IN_USE }]);
+    const results = await Promise.allSettled([
+      savePromotion(),
+      savePromotion({ promotionId: 'promotion-2', code: 'morgen 10' }),
+    ]);
+    expect(results.filter(({ status }) => status === 'rejected')).toMatchObject([
+      { reason: CODE_IN_USE },
+    ]);
   });
 
   test('can be used by two cafés', async () => {
@@ -90,7 +97,9 @@ describe('a code', () => {
 
   test('of a café is refused to an app-wide promotion', async () => {
     await savePromotion();
-    await expect(savePromotion(APP_TERMS, await server.createAdmin())).rejects.toMatchObject(CODE_IN_USE);
+    await expect(savePromotion(APP_TERMS, await server.createAdmin())).rejects.toMatchObject(
+      CODE_IN_USE,
+    );
   });
 
   test('is released when its promotion gets another code', async () => {
@@ -124,7 +133,9 @@ describe('deleting a promotion', () => {
 
   test('is refused once it has been used', async () => {
     await server.seed('promotions', [buildPromotion({ useCount: 1 })]);
-    await expect(server.call(OPERATOR, 'deletePromotion', REFERENCE)).rejects.toMatchObject({ reason: 'promotion_already_used' });
+    await expect(server.call(OPERATOR, 'deletePromotion', REFERENCE)).rejects.toMatchObject({
+      reason: 'promotion_already_used',
+    });
   });
 });
 
@@ -134,7 +145,9 @@ test.each(['savePromotion', 'setPromotionActive', 'deletePromotion'] as const)(
     await savePromotion();
     const { operator } = await server.createCafe();
     const request = { ...REFERENCE, ...OFFER_TERMS, code: null, active: false };
-    await expect(server.call(operator, callableName, request)).rejects.toMatchObject({ reason: 'promotion_not_found' });
+    await expect(server.call(operator, callableName, request)).rejects.toMatchObject({
+      reason: 'promotion_not_found',
+    });
   },
 );
 
@@ -159,6 +172,8 @@ describe('an app-wide promotion', () => {
     ['budgetCents', 'budget_invalid'],
     ['maxUsesPerCustomer', 'use_limit_invalid'],
   ])('requires %s', async (field, reason) => {
-    await expect(savePromotion({ ...APP_TERMS, [field]: null }, await server.createAdmin())).rejects.toMatchObject({ reason });
+    await expect(
+      savePromotion({ ...APP_TERMS, [field]: null }, await server.createAdmin()),
+    ).rejects.toMatchObject({ reason });
   });
 });

@@ -1,5 +1,10 @@
 import { findNextHoliday } from '@/lib/hours/findNextHoliday';
-import { createHoursValues, getWeeklyRanges, hoursFormSchema, type HoursValues } from '@/lib/hours/hoursForm';
+import {
+  createHoursValues,
+  getWeeklyRanges,
+  hoursFormSchema,
+  type HoursValues,
+} from '@/lib/hours/hoursForm';
 import { parseTime } from '@/lib/hours/parseTime';
 import { WEEKDAYS } from '@/lib/hours/windowRules';
 import { buildCafe, buildDailyHours } from '@/test/support/builders';
@@ -8,7 +13,10 @@ function buildValues(windowsByWeekday: Record<number, [string, string][]>): Hour
   return {
     days: WEEKDAYS.map((weekday) => ({
       isOpen: weekday in windowsByWeekday,
-      windows: (windowsByWeekday[weekday] ?? [['', '']]).map(([opens, closes]) => ({ opens, closes })),
+      windows: (windowsByWeekday[weekday] ?? [['', '']]).map(([opens, closes]) => ({
+        opens,
+        closes,
+      })),
     })),
     exceptions: [],
     holidayPolicy: 'as_usual',
@@ -36,14 +44,22 @@ describe('parseTime', () => {
     expect(parseTime(text)).toBe(expectedTime);
   });
 
-  test.each(['', '7.5', '7:60', '24:30', '25', '-7', '7-18', '13pm', 'noon'])('%j is refused', (text) => {
-    expect(parseTime(text)).toBeNull();
-  });
+  test.each(['', '7.5', '7:60', '24:30', '25', '-7', '7-18', '13pm', 'noon'])(
+    '%j is refused',
+    (text) => {
+      expect(parseTime(text)).toBeNull();
+    },
+  );
 });
 
 describe('the hours form', () => {
   test('returns a row for each window of an open day and ignores closed days', () => {
-    const values = buildValues({ 2: [['7', '12.30'], ['14', '18']] });
+    const values = buildValues({
+      2: [
+        ['7', '12.30'],
+        ['14', '18'],
+      ],
+    });
     expect(hoursFormSchema.parse(values).openingHours).toEqual([
       { weekday: 2, opens: '07:00', closes: '12:30' },
       { weekday: 2, opens: '14:00', closes: '18:00' },
@@ -56,15 +72,32 @@ describe('the hours form', () => {
   });
 
   test('accepts adjacent windows', () => {
-    expect(getIssues(buildValues({ 5: [['8', '12'], ['12', '2']], 6: [['2', '6']] }))).toEqual([]);
+    expect(
+      getIssues(
+        buildValues({
+          5: [
+            ['8', '12'],
+            ['12', '2'],
+          ],
+          6: [['2', '6']],
+        }),
+      ),
+    ).toEqual([]);
   });
 
   test('reports an invalid time at its field', () => {
-    expect(getIssues(buildValues({ 1: [['7', '25']] }))).toEqual([['days.0.windows.0.closes', 'time_invalid']]);
+    expect(getIssues(buildValues({ 1: [['7', '25']] }))).toEqual([
+      ['days.0.windows.0.closes', 'time_invalid'],
+    ]);
   });
 
   test('reports an overlap at the second window', () => {
-    const values = buildValues({ 3: [['12', '18'], ['8', '13']] });
+    const values = buildValues({
+      3: [
+        ['12', '18'],
+        ['8', '13'],
+      ],
+    });
     expect(getIssues(values)).toEqual([['days.2.windows.1.opens', 'hours_overlap']]);
   });
 
@@ -74,7 +107,9 @@ describe('the hours form', () => {
   });
 
   test('refuses equal opening and closing times', () => {
-    expect(getIssues(buildValues({ 1: [['7', '07:00']] }))).toEqual([['days.0.windows.0.opens', 'hours_empty_window']]);
+    expect(getIssues(buildValues({ 1: [['7', '07:00']] }))).toEqual([
+      ['days.0.windows.0.opens', 'hours_empty_window'],
+    ]);
   });
 
   test('refuses a repeated exception date', () => {
@@ -89,7 +124,9 @@ describe('the hours form', () => {
       hoursExceptions: [{ date: '2027-02-01', windows: [] }],
       holidayPolicy: 'closed' as const,
     };
-    expect(hoursFormSchema.parse(createHoursValues(buildCafe(schedule), '2027-01-08'))).toEqual(schedule);
+    expect(hoursFormSchema.parse(createHoursValues(buildCafe(schedule), '2027-01-08'))).toEqual(
+      schedule,
+    );
   });
 
   test('charts the hours after Sunday midnight on Monday', () => {

@@ -1,11 +1,21 @@
 import { randomUUID } from 'node:crypto';
 
 import { parseMenuItem } from '@/lib/menu';
-import { getAvailabilityStatus, getSharedOptions, setSharedOptionAvailability, toAvailability } from '@/lib/menuEditor/availability';
+import {
+  getAvailabilityStatus,
+  getSharedOptions,
+  setSharedOptionAvailability,
+  toAvailability,
+} from '@/lib/menuEditor/availability';
 import { CATEGORY_ILLUSTRATIONS, suggestIllustration } from '@/lib/menuEditor/illustrations';
-import { type ItemChange, moveItem } from '@/lib/menuEditor/itemChanges';
-import { getItemChange, itemFormSchema, type ItemValues, toItemValues } from '@/lib/menuEditor/itemForm';
-import { copyGroup, getCopyEffect, getMinPriceCents, toggleDefault } from '@/lib/menuEditor/optionGroups';
+import { getItemChange, type ItemChange, moveItem } from '@/lib/menuEditor/itemChanges';
+import { itemFormSchema, type ItemValues, toItemValues } from '@/lib/menuEditor/itemForm';
+import {
+  copyGroup,
+  getCopyEffect,
+  getMinPriceCents,
+  toggleDefault,
+} from '@/lib/menuEditor/optionGroups';
 import { createStarterMenu } from '@/lib/starterMenu/createStarterMenu';
 import { createOptionGroup, MILK_GROUP, SIZE_GROUP } from '@/lib/starterMenu/optionGroups';
 import { de } from '@/locales/de';
@@ -38,20 +48,44 @@ describe('the item form', () => {
   });
 
   test('refuses a repeated option label within a group', () => {
-    const options = sizeGroup.options.map((option) => (option.id === 'large' ? { ...option, label: 'SMALL' } : option));
+    const options = sizeGroup.options.map((option) =>
+      option.id === 'large' ? { ...option, label: 'SMALL' } : option,
+    );
     const item = { ...flatWhite, optionGroups: [{ ...sizeGroup, options }] };
     expect(parseForm({}, item).error?.issues).toMatchObject([
       { path: ['optionGroups', 0, 'options', 2, 'label'], message: 'option_label_repeated' },
     ]);
   });
 
-  test.each(['http://example.org/a.jpg', 'example.org/a.jpg', 'https://'])('refuses the image link %j', (imageUrl) => {
-    expect(parseForm({ imageUrl }).error?.issues).toMatchObject([{ message: 'image_url_invalid' }]);
-  });
+  test.each(['http://example.org/a.jpg', 'example.org/a.jpg', 'https://'])(
+    'refuses the image link %j',
+    (imageUrl) => {
+      expect(parseForm({ imageUrl }).error?.issues).toMatchObject([
+        { message: 'image_url_invalid' },
+      ]);
+    },
+  );
 
   test('writes only the edited fields', () => {
     const edited = parseForm({ priceCents: '4' }).data as MenuItem;
-    expect(getItemChange(flatWhite, edited, starterMenu)).toEqual({ id: 'flat-white', priceCents: 400 });
+    expect(getItemChange(flatWhite, edited, starterMenu)).toEqual({
+      id: 'flat-white',
+      priceCents: 400,
+    });
+  });
+
+  test('keeps an option sold out that another device switched off during the edit', () => {
+    const soldOut = toAvailability('soldOutToday', TODAY);
+    const menu = applyChanges(
+      [flatWhite],
+      setSharedOptionAvailability([flatWhite], 'oat milk', soldOut),
+    );
+    const { optionGroups } = getItemChange(
+      flatWhite,
+      { ...flatWhite, optionGroups: [milkGroup] },
+      menu,
+    );
+    expect(optionGroups?.[0]?.options[1]).toMatchObject({ id: 'oat', ...soldOut });
   });
 
   test('puts an item last when its category changes', () => {
@@ -68,8 +102,14 @@ describe('availability', () => {
   });
 
   test('oat milk is switched off in every item, in any spelling, and no other option is', () => {
-    const options = milkGroup.options.map((option) => ({ ...option, label: option.label.toUpperCase() }));
-    const menu = [...starterMenu, buildMenuItem({ id: 'chai', optionGroups: [{ ...milkGroup, options }] })];
+    const options = milkGroup.options.map((option) => ({
+      ...option,
+      label: option.label.toUpperCase(),
+    }));
+    const menu = [
+      ...starterMenu,
+      buildMenuItem({ id: 'chai', optionGroups: [{ ...milkGroup, options }] }),
+    ];
 
     const changes = setSharedOptionAvailability(menu, 'oat milk', toAvailability('off', TODAY));
 
@@ -82,7 +122,11 @@ describe('availability', () => {
 
 describe('copying a group', () => {
   test('replaces the group with the same label and keeps its position and option ids', () => {
-    const options = milkGroup.options.map((option) => ({ ...option, id: randomUUID(), priceDeltaCents: 70 }));
+    const options = milkGroup.options.map((option) => ({
+      ...option,
+      id: randomUUID(),
+      priceDeltaCents: 70,
+    }));
     const { optionGroups } = copyGroup({ ...milkGroup, options }, flatWhite, randomUUID);
     expect(optionGroups?.[1]?.options[1]).toMatchObject({ id: 'oat', priceDeltaCents: 70 });
   });
@@ -93,7 +137,9 @@ describe('copying a group', () => {
   });
 
   test('is refused if the reductions exceed the price', () => {
-    expect(getCopyEffect(sizeGroup, buildMenuItem({ id: 'cookie', priceCents: 39 }))).toBe('priceTooLow');
+    expect(getCopyEffect(sizeGroup, buildMenuItem({ id: 'cookie', priceCents: 39 }))).toBe(
+      'priceTooLow',
+    );
   });
 
   test('is refused at the maximum number of groups', () => {
@@ -112,12 +158,17 @@ test('a new default replaces the old one in a single-choice group', () => {
 
 test('moveItem reorders items that have equal sort indexes', () => {
   const items = ['a', 'b', 'c'].map((id) => buildMenuItem({ id, sortIndex: 0 }));
-  expect(moveItem(items, 2, 1)).toEqual([{ id: 'c', sortIndex: 1 }, { id: 'b', sortIndex: 2 }]);
+  expect(moveItem(items, 2, 1)).toEqual([
+    { id: 'c', sortIndex: 1 },
+    { id: 'b', sortIndex: 2 },
+  ]);
 });
 
 describe('illustrations', () => {
   test('each belongs to exactly one category', () => {
-    expect(Object.values(CATEGORY_ILLUSTRATIONS).flat().sort()).toEqual([...illustrationSchema.options].sort());
+    expect(Object.values(CATEGORY_ILLUSTRATIONS).flat().sort()).toEqual(
+      [...illustrationSchema.options].sort(),
+    );
   });
 
   test.each([

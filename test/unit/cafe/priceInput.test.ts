@@ -4,9 +4,12 @@ import { formatPriceInput, priceDeltaSchema, priceSchema } from '@/lib/menuEdito
 import { MAX_PRICE_CENTS } from '@/types/menu';
 
 describe('a typed price', () => {
-  test.each(['3,5', '3.50', '3,50 €', '€3.50', ' 3,50 ', '3,50 EUR', '+3,50'])('%j is 350 cents', (text) => {
-    expect(priceSchema.parse(text)).toBe(350);
-  });
+  test.each(['3,5', '3.50', '3,50 €', '€3.50', ' 3,50 ', '3,50 EUR', '+3,50'])(
+    '%j is 350 cents',
+    (text) => {
+      expect(priceSchema.parse(text)).toBe(350);
+    },
+  );
 
   test.each([
     ['', 'price_missing'],

@@ -1,4 +1,9 @@
-import { createPromotionValues, promotionFormSchema, type PromotionValues, toPromotionValues } from '@/lib/promotionEditor/promotionForm';
+import {
+  createPromotionValues,
+  promotionFormSchema,
+  type PromotionValues,
+  toPromotionValues,
+} from '@/lib/promotionEditor/promotionForm';
 import { getPromotionStatus } from '@/lib/promotionEditor/promotionStatus';
 import { buildPromotion } from '@/test/support/builders';
 
