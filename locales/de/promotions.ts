@@ -27,7 +27,7 @@ export const promotionTexts: typeof englishTexts = {
     activeSwitch: 'Eingeschaltet: {{name}}',
   },
   promotionEditor: {
-    createTitle: { cafe: 'Neue Aktion', app: 'Neue App-weite Aktion' },
+    createTitle: { cafe: 'Neue Aktion', app: 'App-weite Aktion' },
     editTitle: 'Aktion bearbeiten',
     previewLabel: { cafe: 'In deinem Café', app: 'In jedem Café' },
     previewPlaceholder: 'Dein Rabatt',

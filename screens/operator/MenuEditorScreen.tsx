@@ -10,6 +10,7 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { IconButton } from '@/components/ui/IconButton';
 import { QueryFallback } from '@/components/ui/QueryView';
 import { Screen } from '@/components/ui/Screen';
+import { Column } from '@/components/ui/Stack';
 import { showErrorToast } from '@/components/ui/Toast';
 import { useUser } from '@/contexts/UserContext';
 import { useMenuWrite } from '@/hooks/menuEditor/useMenuWrite';
@@ -25,13 +26,14 @@ function EmptyMenu(): ReactNode {
   const starterMenu = useStarterMenu();
   if (cafeId === null) return <CafeRequiredState />;
   return (
-    <EmptyState
-      illustration="croissant"
-      title={t('menuEditor.emptyTitle')}
-      message={t('menuEditor.emptyMessage')}
-    >
+    <Column align="center">
+      <EmptyState
+        illustration="croissant"
+        title={t('menuEditor.emptyTitle')}
+        message={t('menuEditor.emptyMessage')}
+      />
       <StarterMenuButtons starterMenu={starterMenu} />
-    </EmptyState>
+    </Column>
   );
 }
 
