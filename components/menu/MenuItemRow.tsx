@@ -16,6 +16,7 @@ import { Column, Row } from '../ui/Stack';
 import { Stepper } from '../ui/Stepper';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
+import { useIsNarrow } from './useIsNarrow';
 
 interface MenuItemRowProps {
   item: MenuItem;
@@ -37,6 +38,7 @@ export const MenuItemRow = memo(function MenuItemRow({
   onChangeQuantity,
 }: MenuItemRowProps): ReactNode {
   const { t, language } = useLocale();
+  const tileSize = useIsNarrow() ? 56 : 76;
   const price = formatEuros(item.priceCents, language);
   const soldOutText = t('itemOptions.soldOut');
   const otherLinesQuantity = cartQuantity - (latestLine?.quantity ?? 0);
@@ -49,7 +51,7 @@ export const MenuItemRow = memo(function MenuItemRow({
         style={styles.target}
       >
         <View style={!isOrderable && styles.soldOutTile}>
-          <ItemTile illustration={item.illustration} imageUrl={item.imageUrl} size={76} />
+          <ItemTile illustration={item.illustration} imageUrl={item.imageUrl} size={tileSize} />
         </View>
         <Column grow style={styles.texts}>
           <Text variant="rowTitle" color={isOrderable ? 'text' : 'muted'}>

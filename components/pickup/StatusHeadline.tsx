@@ -8,6 +8,7 @@ import { useLocale } from '@/locales/useLocale';
 import { radii, spacing } from '@/theme/layout';
 import type { Order } from '@/types/order';
 
+import { useIsNarrow } from '../menu/useIsNarrow';
 import { Card } from '../ui/Card';
 import { Column, Row } from '../ui/Stack';
 import { Text } from '../ui/Text';
@@ -37,12 +38,13 @@ function getHeadline(order: Order, t: TFunction): { title: string; hint: string 
 export function StatusHeadline({ order }: { order: Order }): ReactNode {
   const { t } = useLocale();
   const { title, hint } = getHeadline(order, t);
+  const isNarrow = useIsNarrow();
   useAnnouncement(title);
 
   return (
     <Row>
       <Column grow role="status" aria-live="polite">
-        <Text role="heading" aria-level={2} variant="subtitle">
+        <Text role="heading" aria-level={2} variant={isNarrow ? 'heading' : 'subtitle'}>
           {title}
         </Text>
         <Text color="muted">{hint}</Text>

@@ -30,7 +30,7 @@ export function usePayment(): Payment {
   const { runStep, ...progress } = usePaymentStep();
 
   const checkPayment = (order: Order): void =>
-    runStep('checking', async () => saveOrder(await capturePayPalOrder(order.id)));
+    runStep('checking', () => capturePayPalOrder(order.id).then(saveOrder));
 
   // The browser can report "dismiss" after a successful payment, so the server is always asked.
   const approval = useMutation({
@@ -40,27 +40,24 @@ export function usePayment(): Payment {
       if (isStillUnpaid(order)) checkPayment(order);
     },
   });
+  const requestApproval = (order: Order | null): void => approval.mutate(order);
 
   return {
     ...progress,
     error: progress.error ?? approval.error,
     checkPayment,
-    placeOrder: (details) =>
-      runStep('placing', async () => approval.mutate(await submitOrder(details))),
+    placeOrder: (details) => runStep('placing', () => submitOrder(details), requestApproval),
     continueToPayPal: (order) => {
       // Opening within the tap keeps a browser from blocking the popup again.
-      if (order.approvalUrl) approval.mutate(order);
-      else
-        runStep('placing', async () =>
-          approval.mutate(saveOrder(await createPayPalOrder(order.id))),
-        );
+      if (order.approvalUrl) requestApproval(order);
+      else runStep('placing', () => createPayPalOrder(order.id).then(saveOrder), requestApproval);
     },
     acceptSlot: (order, pickupAt) =>
-      runStep('checking', async () => saveOrder(await acceptPickupSlot(order.id, pickupAt))),
+      runStep('checking', () => acceptPickupSlot(order.id, pickupAt).then(saveOrder)),
     cancelPayment: (order) => {
       closeApprovalPage();
       approval.reset();
-      runStep('cancelling', async () => saveOrder(await cancelOrder(order.id)));
+      runStep('cancelling', () => cancelOrder(order.id).then(saveOrder));
     },
   };
 }

@@ -15,11 +15,12 @@ const SLOW_CALL_MS = 4000;
 
 interface PaymentStep {
   activity: PaymentActivity;
-  run: () => Promise<unknown>;
+  run: () => Promise<Order | null>;
 }
 
 interface PaymentStepRunner extends PaymentProgress {
-  runStep: (activity: PaymentActivity, run: PaymentStep['run']) => void;
+  /** `onSuccess` is skipped if the customer has left the screen. */
+  runStep: (activity: PaymentActivity, run: PaymentStep['run'], onSuccess?: (order: Order | null) => void) => void;
 }
 
 /** Runs one payment call at a time. After an unknown outcome it re-reads the order, then fails. */
@@ -43,8 +44,9 @@ export function usePaymentStep(): PaymentStepRunner {
     activity: isPending ? variables.activity : null,
     isSlow: isPending && wasPendingEarlier,
     error,
-    runStep: (activity, run) => {
-      if (queryClient.isMutating({ mutationKey: MUTATION_KEY }) === 0) mutate({ activity, run });
+    runStep: (activity, run, onSuccess) => {
+      if (queryClient.isMutating({ mutationKey: MUTATION_KEY }) > 0) return;
+      mutate({ activity, run }, { onSuccess });
     },
   };
 }

@@ -39,7 +39,6 @@ jest.mock('expo-web-browser', () => ({
   openAuthSessionAsync: jest.fn(async () => ({ type: 'dismiss' })),
 }));
 
-const ORDER_LABEL = 'Order with obligation to pay';
 const codePromotion: AppliedPromotion = {
   id: 'code',
   code: 'MORGEN10',
@@ -48,8 +47,17 @@ const codePromotion: AppliedPromotion = {
   fundedBy: 'cafe',
 };
 
+function getOrderButton() {
+  return screen.getByLabelText('Order with obligation to pay');
+}
+
+async function waitUntilOrderable() {
+  await waitFor(() => expect(getOrderButton()).toBeEnabled());
+}
+
 async function pressOrderButton() {
-  await userEvent.press(await screen.findByRole('button', { name: ORDER_LABEL, disabled: false }));
+  await waitUntilOrderable();
+  await userEvent.press(getOrderButton());
 }
 
 function getRequestIds() {
@@ -77,7 +85,7 @@ describe('pickup time', () => {
 
   test('a chosen slot that passes is replaced with a notice', async () => {
     await renderScreen(CheckoutScreen);
-    await screen.findByRole('button', { name: ORDER_LABEL, disabled: false });
+    await waitUntilOrderable();
     await userEvent.press(screen.getByRole('radio', { name: /^08:20/ }));
     await act(async () => syncClock(DEFAULT_NOW + 12 * MINUTE_MS));
     expect(
@@ -113,7 +121,7 @@ describe('menu changes', () => {
     arrange();
     await renderScreen(CheckoutScreen);
     expect(await screen.findByText(message)).toBeVisible();
-    expect(screen.getByRole('button', { name: ORDER_LABEL })).toBeDisabled();
+    expect(getOrderButton()).toBeDisabled();
   });
 });
 
@@ -206,10 +214,10 @@ describe('payment', () => {
     await renderScreen(CheckoutScreen);
     await pressOrderButton();
     await waitFor(() => expect(fetchActiveOrders).toHaveBeenCalled());
-    expect(screen.getByRole('button', { name: ORDER_LABEL })).toBeBusy();
+    expect(getOrderButton()).toBeBusy();
 
     await act(async () => resolveRead([]));
-    expect(await screen.findByRole('button', { name: ORDER_LABEL, disabled: false })).toBeVisible();
+    await waitUntilOrderable();
   });
 
   test('an earlier order with other lines is shown instead of being sent to PayPal', async () => {
