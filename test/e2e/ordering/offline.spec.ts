@@ -3,37 +3,32 @@ import type { Page } from '@playwright/test';
 import { getStack } from '@/test/emulator/environment';
 import { buildOrder } from '@/test/support/builders';
 
-import {
-  expect,
-  expectCartIntact,
-  fillCart,
-  getButton,
-  getOrderButton,
-  getPickupCode,
-  getVisibleText,
-  test,
-} from './orderingSteps';
+import { expect, expectCartIntact, fillCart, getButton, getOrderButton, getPickupCode, getVisibleText, test } from './orderingSteps';
 
-/** A phone has the app installed, so only the backend becomes unreachable. */
-async function restartWithoutBackend(page: Page) {
+/**
+ * Restarts the app at `path` with every backend request on hold, and returns a function that
+ * releases them. A failed request would make Firestore's web transport probe a Google host.
+ */
+async function restartWithoutBackend(page: Page, path: string) {
+  let releaseRequests = () => {};
+  const released = new Promise<void>((resolve) => (releaseRequests = resolve));
   await page.route(
     (url) => url.origin !== getStack().appUrl,
-    (route) => route.abort('internetdisconnected'),
+    (route) => released.then(() => route.continue()),
   );
-  await page.goto('/');
+  await page.goto(path);
+  return releaseRequests;
 }
 
-test('a restart without a network keeps the pickup code, the cafés, the menu and the cart', async ({
-  server,
-  openApp,
-}) => {
+test('a restart without a network keeps the pickup code, the cafés, the menu and the cart', async ({ server, openApp }) => {
   await server.createCafe();
   await server.seed('orders', [buildOrder({ status: 'ready' })]);
   const page = await openApp(await server.createCustomer());
   await expect(getButton(page, /^Ready at Röstwerk/)).toBeVisible();
   await getButton(page, /^Röstwerk,/).click();
   await fillCart(page);
-  await restartWithoutBackend(page);
+  await page.addInitScript(() => Object.defineProperty(navigator, 'onLine', { value: false }));
+  await restartWithoutBackend(page, '/');
 
   await getButton(page, /^Ready at Röstwerk/).click();
   await expect(getPickupCode(page)).toHaveText('0472');
@@ -48,13 +43,11 @@ test('a restart without a network keeps the pickup code, the cafés, the menu an
   await expect(getOrderButton(page)).toBeDisabled();
 });
 
-test('checkout is blocked while offline and resumes by itself', async ({ checkoutPage: page }) => {
-  await page.context().setOffline(true);
-  await expect(
-    getVisibleText(page, 'Ordering needs a connection. Your cart is saved.'),
-  ).toBeVisible();
+test('an unreachable server blocks checkout, which resumes by itself', async ({ checkoutPage: page }) => {
+  const releaseRequests = await restartWithoutBackend(page, '/checkout');
+  await expect(getVisibleText(page, 'Ordering needs a connection. Your cart is saved.')).toBeVisible();
   await expect(getOrderButton(page)).toBeDisabled();
 
-  await page.context().setOffline(false);
+  releaseRequests();
   await expect(getOrderButton(page)).toBeEnabled();
 });
