@@ -8,10 +8,10 @@ import { saveMenu, useSavedMenusStore } from '@/store/savedMenusStore';
 import { type LiveResult, useLiveQuery } from '../useLiveQuery';
 
 /** Returns the live café and menu, or their saved copy until then; null for an unknown `cafeId`. */
-export function useCafeMenu(cafeId: string): LiveResult<CafeMenu | null> {
-  const isValidId = documentIdSchema.safeParse(cafeId).success;
-  const cafeQuery = useLiveQuery(isValidId ? watchCafe(cafeId) : null);
-  const menuQuery = useLiveQuery(isValidId ? watchMenu(cafeId) : null);
+export function useCafeMenu(cafeId: string | undefined): LiveResult<CafeMenu | null> {
+  const validId = documentIdSchema.safeParse(cafeId).data;
+  const cafeQuery = useLiveQuery(validId ? watchCafe(validId) : null);
+  const menuQuery = useLiveQuery(validId ? watchMenu(validId) : null);
   const savedMenu = useSavedMenusStore(({ menus }) => menus.find(({ cafe }) => cafe.id === cafeId));
   const cafe = cafeQuery.data;
   const menu = menuQuery.data;
@@ -22,7 +22,7 @@ export function useCafeMenu(cafeId: string): LiveResult<CafeMenu | null> {
 
   const cafeMenu = cafe && menu ? { cafe, menu } : savedMenu;
   return {
-    data: isValidId && cafe !== null ? cafeMenu : null,
+    data: validId && cafe !== null ? cafeMenu : null,
     error: cafeQuery.error ?? menuQuery.error,
     refetch: () => {
       cafeQuery.refetch();

@@ -45,7 +45,10 @@ export function usePayment(): Payment {
   return {
     ...progress,
     error: progress.error ?? approval.error,
-    checkPayment,
+    checkPayment: (order) => {
+      approval.reset();
+      checkPayment(order);
+    },
     placeOrder: (details) => runStep('placing', () => submitOrder(details), requestApproval),
     continueToPayPal: (order) => {
       // Opening within the tap keeps a browser from blocking the popup again.

@@ -20,7 +20,11 @@ interface PaymentStep {
 
 interface PaymentStepRunner extends PaymentProgress {
   /** `onSuccess` is skipped if the customer has left the screen. */
-  runStep: (activity: PaymentActivity, run: PaymentStep['run'], onSuccess?: (order: Order | null) => void) => void;
+  runStep: (
+    activity: PaymentActivity,
+    run: PaymentStep['run'],
+    onSuccess?: (order: Order | null) => void,
+  ) => void;
 }
 
 /** Runs one payment call at a time. After an unknown outcome it re-reads the order, then fails. */

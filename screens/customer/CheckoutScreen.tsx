@@ -24,7 +24,7 @@ export function CheckoutScreen({ navigation }: ScreenProps<'Checkout'>): ReactNo
   const { t } = useLocale();
   const cartCafe = useCartStore(({ cafe }) => cafe);
   const cartLines = useCartStore(({ lines }) => lines);
-  const cafeMenu = useCafeMenu(cartCafe?.id ?? '');
+  const cafeMenu = useCafeMenu(cartCafe?.id);
   const payment = usePayment();
   const order = useRequestedOrder();
   const nextSlot = useNextSlot(order);

@@ -1,29 +1,13 @@
-import { createRange } from '@/lib/arrays';
 import { MAX_MENU_ITEMS } from '@/lib/menu';
-import { buildMenuItem } from '@/test/support/builders';
-import { categorySchema } from '@/types/menu';
+import { buildGeneratedMenu } from '@/test/support/generatedMenu';
 
 import { expect, getButton, test } from './orderingSteps';
-
-/** 60 items in each category, named "coffee 0" to "cake 59". */
-function buildLargestMenu() {
-  const template = buildMenuItem();
-  return categorySchema.options.flatMap((category) =>
-    createRange(MAX_MENU_ITEMS / categorySchema.options.length).map((sortIndex) => ({
-      ...template,
-      id: `${category}-${sortIndex}`,
-      name: `${category} ${sortIndex}`,
-      category,
-      sortIndex,
-    })),
-  );
-}
 
 test('category chips jump through a 300-item menu and follow the scroll', async ({
   server,
   openApp,
 }) => {
-  await server.createCafe({}, buildLargestMenu());
+  await server.createCafe({}, buildGeneratedMenu(MAX_MENU_ITEMS));
   const page = await openApp(await server.createCustomer(), '/cafe/cafe-1');
   await page.getByRole('radio', { name: 'Cookies' }).click();
 

@@ -3,7 +3,16 @@ import type { Page } from '@playwright/test';
 import { getStack } from '@/test/emulator/environment';
 import { buildOrder } from '@/test/support/builders';
 
-import { expect, expectCartIntact, fillCart, getButton, getOrderButton, getPickupCode, getVisibleText, test } from './orderingSteps';
+import {
+  expect,
+  expectCartIntact,
+  fillCart,
+  getButton,
+  getOrderButton,
+  getPickupCode,
+  getVisibleText,
+  test,
+} from './orderingSteps';
 
 /**
  * Restarts the app at `path` with every backend request on hold, and returns a function that
@@ -20,7 +29,10 @@ async function restartWithoutBackend(page: Page, path: string) {
   return releaseRequests;
 }
 
-test('a restart without a network keeps the pickup code, the cafés, the menu and the cart', async ({ server, openApp }) => {
+test('a restart without a network keeps the pickup code, the cafés, the menu and the cart', async ({
+  server,
+  openApp,
+}) => {
   await server.createCafe();
   await server.seed('orders', [buildOrder({ status: 'ready' })]);
   const page = await openApp(await server.createCustomer());
@@ -43,9 +55,13 @@ test('a restart without a network keeps the pickup code, the cafés, the menu an
   await expect(getOrderButton(page)).toBeDisabled();
 });
 
-test('an unreachable server blocks checkout, which resumes by itself', async ({ checkoutPage: page }) => {
+test('an unreachable server blocks checkout, which resumes by itself', async ({
+  checkoutPage: page,
+}) => {
   const releaseRequests = await restartWithoutBackend(page, '/checkout');
-  await expect(getVisibleText(page, 'Ordering needs a connection. Your cart is saved.')).toBeVisible();
+  await expect(
+    getVisibleText(page, 'Ordering needs a connection. Your cart is saved.'),
+  ).toBeVisible();
   await expect(getOrderButton(page)).toBeDisabled();
 
   releaseRequests();
