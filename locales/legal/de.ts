@@ -20,7 +20,7 @@ export function getGermanPages(company: Company): LegalPages {
       },
       {
         heading: 'Dein Konto',
-        text: 'Für dein Konto speichern wir E-Mail-Adresse, Namen, Kontoart, Sprache und Favoriten (Art. 6 Abs. 1 lit. b DSGVO). Anmeldung, Datenbank und Server stellt Google Firebase bereit, das Daten auch außerhalb der EU verarbeiten kann.',
+        text: 'Für dein Konto speichern wir E-Mail-Adresse, Namen, Kontoart, Sprache und Favoriten (Art. 6 Abs. 1 lit. b DSGVO). Anmeldung, Datenbank und Server stellt Google Firebase bereit, das Daten auch außerhalb der EU verarbeiten kann. Bricht die Verbindung ab, kann Firebase sie mit einer Anfrage an google.com prüfen.',
       },
       {
         heading: 'Bestellung und Zahlung',

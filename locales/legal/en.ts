@@ -20,7 +20,7 @@ export function getEnglishPages(company: Company): LegalPages {
       },
       {
         heading: 'Your account',
-        text: 'To run your account we store your e-mail address, name, account type, language and favourites (Art. 6(1)(b) GDPR). Sign-in, database and servers are provided by Google Firebase, which may also process data outside the EU.',
+        text: 'To run your account we store your e-mail address, name, account type, language and favourites (Art. 6(1)(b) GDPR). Sign-in, database and servers are provided by Google Firebase, which may also process data outside the EU. If the connection fails, Firebase may test it with a request to google.com.',
       },
       {
         heading: 'Orders and payment',

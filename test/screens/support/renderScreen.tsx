@@ -1,7 +1,7 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { QueryClientProvider } from '@tanstack/react-query';
-import { renderAsync } from '@testing-library/react-native';
+import { configure, renderAsync } from '@testing-library/react-native';
 import type { ComponentType } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
@@ -23,6 +23,9 @@ const SETTINGS = {
   webAppUrl: 'https://vorbohne.example',
   company: DEMO_COMPANY,
 };
+
+// On a cold cache, Jest transforms React Native's lazily required components during a render.
+configure({ asyncUtilTimeout: 30_000 });
 
 // An infinite `gcTime` sets no timer that would keep Jest running.
 const { queries, mutations } = queryClient.getDefaultOptions();
