@@ -8,6 +8,19 @@ import { useAuthStore } from '@/store/sessionStore';
 
 import { useIsOnline } from '../useIsOnline';
 
+/** Firestore waits equally long before it reports that it is offline. */
+const AUTH_TIMEOUT_MS = 10_000;
+
+function setServerConnected(isServerConnected: boolean): void {
+  useConnectionStore.setState({ isServerConnected });
+}
+
+/** On a dead connection, Firebase Auth takes up to a minute to restore its session. */
+function startAuthTimeout(): () => void {
+  const timer = setTimeout(() => setServerConnected(false), AUTH_TIMEOUT_MS);
+  return () => clearTimeout(timer);
+}
+
 /** Feeds the connection store, and lets failed queries refetch when the connection returns. */
 export function useConnectionSync(): void {
   const authUserId = useAuthStore((state) => state.authUserId);
@@ -19,13 +32,14 @@ export function useConnectionSync(): void {
   );
 
   useEffect(() => {
-    if (!authUserId) return undefined;
-    const unsubscribe = subscribeToServerConnection(authUserId, (isServerConnected) =>
-      useConnectionStore.setState({ isServerConnected }),
-    );
+    if (authUserId === null) return undefined;
+    const stopWatching =
+      authUserId === undefined
+        ? startAuthTimeout()
+        : subscribeToServerConnection(authUserId, setServerConnected);
     return () => {
-      unsubscribe();
-      useConnectionStore.setState({ isServerConnected: true });
+      stopWatching();
+      setServerConnected(true);
     };
   }, [authUserId]);
 
