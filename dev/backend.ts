@@ -5,7 +5,7 @@ import * as esbuild from 'esbuild';
 
 import functionsPackage from '@/functions/package.json';
 import type { ServerContext } from '@/functions/src/core/context';
-import { CommandError } from '@/scripts/command';
+import { addCleanup, CommandError } from '@/scripts/command';
 import { getFunctionsBuildOptions } from '@/scripts/functionsBundle';
 import { connectAdminClients } from '@/test/emulator/adminClients';
 import { requestJson } from '@/test/emulator/emulatorApi';
@@ -24,6 +24,7 @@ async function bundleFunctions(): Promise<esbuild.BuildContext> {
       getRunPath(FUNCTIONS_SOURCE, 'index.js'),
     ),
   );
+  addCleanup(() => bundler.dispose());
   await bundler.rebuild();
   writeFileSync(
     getRunPath(FUNCTIONS_SOURCE, 'package.json'),

@@ -5,7 +5,7 @@ import { getStack, getStackName } from '@/test/emulator/environment';
 export const STAND_IN_CREDENTIALS = {
   clientId: 'demo-client',
   clientSecret: 'demo-secret',
-  webhookId: 'demo-webhook',
+  webhookId: 'DEMOWEBHOOK',
 };
 
 export function getPayPalStandInUrl(): string {

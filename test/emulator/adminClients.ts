@@ -5,6 +5,7 @@ import { getAuth } from 'firebase-admin/auth';
 import { getFirestore } from 'firebase-admin/firestore';
 
 import { getStack } from './environment';
+import { retryClosedTransactions } from './retryClosedTransactions';
 
 /** Connects the Admin SDK to a project in the selected stack's emulators. */
 export function connectAdminClients(projectId: string) {
@@ -12,6 +13,7 @@ export function connectAdminClients(projectId: string) {
   getStack();
   const app = initializeApp({ projectId }, randomUUID());
   const db = getFirestore(app);
+  retryClosedTransactions(db);
   const disconnect = async () => {
     await db.terminate();
     await deleteApp(app);
