@@ -4,6 +4,7 @@ import { useUser } from '@/contexts/UserContext';
 import { hasReason } from '@/lib/api/requestError';
 import { fetchActiveOrders } from '@/services/orders';
 import { queryClient } from '@/store/queryClient';
+import type { Order } from '@/types/order';
 import type { PaymentActivity, PaymentProgress } from '@/types/payment';
 
 import { invalidateQuotes } from '../checkout/quoteQuery';
