@@ -5,7 +5,7 @@ import { toggleValue } from '../toggleValue';
 import { getLabelKey } from './availability';
 import type { ItemChange } from './itemChanges';
 
-export type CopyEffect = 'adds' | 'replaces' | 'tooManyGroups' | 'priceTooLow';
+type CopyEffect = 'adds' | 'replaces' | 'tooManyGroups' | 'priceTooLow';
 
 /** Returns the price of the cheapest valid selection. */
 export function getMinPriceCents(item: Pick<MenuItem, 'priceCents' | 'optionGroups'>): number {

@@ -9,7 +9,7 @@ import {
   SIZE_GROUP,
 } from './optionGroups';
 
-export interface ItemTemplate extends Pick<
+interface ItemTemplate extends Pick<
   MenuItem,
   'id' | 'category' | 'priceCents' | 'illustration' | 'allergens'
 > {
