@@ -1,8 +1,11 @@
+import { randomUUID } from 'node:crypto';
+
 import { handlePayPalReturn } from '@/functions/src/payments/returnPage';
 import { handlePayPalWebhook } from '@/functions/src/payments/webhook';
 import type { WebhookDelivery } from '@/functions/src/paypal/gateway';
+import { CUSTOMER } from '@/test/support/orderFlow';
 
-import { setUpOrderTests } from '../orders/support/setUpOrderTests';
+import { ADMIN, setUpOrderTests } from '../orders/support/setUpOrderTests';
 
 jest.mock('firebase-functions/logger');
 
@@ -64,6 +67,20 @@ describe('the webhook', () => {
       400,
     );
     expect(await flow.readOrder(order)).toEqual(order);
+  });
+
+  test("updates a payout's status", async () => {
+    await server.db.doc('wallets/customer-1').set({ earnedCents: 1000, availableCents: 1000 });
+    const request = {
+      requestId: randomUUID(),
+      amountCents: 1000,
+      receiverEmail: 'mia@example.org',
+    };
+    const { payout } = await server.call(CUSTOMER, 'requestPayout', request);
+    await server.call(ADMIN, 'decidePayout', { payoutId: payout.id, status: 'approved' });
+    server.paypal.setPayoutStatus(payout.id, 'SUCCESS');
+    await flow.deliverWebhooks();
+    expect((await server.readDocument(`payouts/${payout.id}`)).status).toBe('paid');
   });
 
   test('refuses an oversized body', async () => {
