@@ -8,7 +8,7 @@ import { formatDate } from '../dateFormat';
 import { getEarnedCents, getGrossSalesCents, sumDailyTotals } from '../totals/dailyTotals';
 import type { Statement } from './statements';
 
-export interface StatementLine {
+interface StatementLine {
   label: string;
   cents: number;
   isSubtotal?: boolean;

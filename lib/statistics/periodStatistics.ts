@@ -12,7 +12,7 @@ const TOP_ITEM_COUNT = 5;
 /** The hours chart always spans these hours, and grows to include every hour with an order. */
 const DEFAULT_HOUR_RANGE = [7, 17];
 
-export interface Metric {
+interface Metric {
   value: number;
   /** In whole percent, against the period before; null if that period's value is 0. */
   changePercent: number | null;
