@@ -3,7 +3,7 @@ import { type Allergen, allergenSchema, type MenuItem, type OptionGroup } from '
 import { isAvailableOn } from '../menu';
 import { getSelectedOptions } from '../orderLines';
 
-export interface AllergenSummary {
+interface AllergenSummary {
   allergens: Allergen[];
   /** The item's name and the labels of the selected options that have no declaration. */
   undeclaredNames: string[];

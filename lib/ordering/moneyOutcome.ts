@@ -2,7 +2,7 @@ import type { Order } from '@/types/order';
 
 import { getPayPalCents } from '../pricing';
 
-export interface MoneyOutcome {
+interface MoneyOutcome {
   kind: 'notCharged' | 'capturePending' | 'refundOwed' | 'refundedToPayPal' | 'creditReturned';
   cents: number;
 }

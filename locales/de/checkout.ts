@@ -108,9 +108,5 @@ export const checkoutTexts: typeof englishTexts = {
     yourNote: 'Deine Notiz',
     details: 'Details zur Bestellung',
     backToCart: 'Zurück zum Warenkorb',
-    notFoundTitle: 'Bestellung nicht gefunden',
-    notFoundMessage:
-      'Vielleicht ist der Link falsch, oder die Bestellung gehört zu einem anderen Konto.',
-    showOrders: 'Meine Bestellungen',
   },
 };

@@ -106,8 +106,5 @@ export const checkoutTexts = {
     yourNote: 'Your note',
     details: 'Order details',
     backToCart: 'Back to your cart',
-    notFoundTitle: 'Order not found',
-    notFoundMessage: 'The link may be wrong, or the order belongs to another account.',
-    showOrders: 'Show my orders',
   },
 };

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 
+import { OrderNotFound } from '@/components/history/OrderNotFound';
 import { OrderSummary } from '@/components/orders/OrderSummary';
 import { PendingPaymentPage } from '@/components/payment/PendingPaymentPage';
 import { MoneyOutcomeBanner } from '@/components/pickup/MoneyOutcomeBanner';
@@ -12,7 +13,6 @@ import { RatingPrompt } from '@/components/reviews/RatingPrompt';
 import { RatingSheet } from '@/components/reviews/RatingSheet';
 import { OfflineBanner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
-import { EmptyState } from '@/components/ui/EmptyState';
 import { ListGroup } from '@/components/ui/ListGroup';
 import { ListRow } from '@/components/ui/ListRow';
 import { QueryFallback } from '@/components/ui/QueryView';
@@ -47,23 +47,14 @@ export function OrderStatusScreen({ route, navigation }: ScreenProps<'OrderStatu
   );
   useStatusHaptics(order?.status);
 
-  if (order === undefined) {
+  if (!order) {
     return (
       <Screen title={t('pickup.title')}>
-        <QueryFallback query={query} skeleton={<CardsSkeleton heights={SKELETON_HEIGHTS} />} />
-      </Screen>
-    );
-  }
-  if (order === null) {
-    const showOrders = (): void => navigation.popTo('CustomerTabs', { screen: 'Orders' });
-    return (
-      <Screen title={t('pickup.title')}>
-        <EmptyState
-          icon="search"
-          title={t('pickup.notFoundTitle')}
-          message={t('pickup.notFoundMessage')}
-          action={{ label: t('pickup.showOrders'), onPress: showOrders }}
-        />
+        {order === null ? (
+          <OrderNotFound />
+        ) : (
+          <QueryFallback query={query} skeleton={<CardsSkeleton heights={SKELETON_HEIGHTS} />} />
+        )}
       </Screen>
     );
   }
