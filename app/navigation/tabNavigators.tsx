@@ -59,6 +59,8 @@ function Tabs({ tabs }: { tabs: TabDefinition[] }): ReactNode {
   const getOptions = ({ name, icon }: TabDefinition): BottomTabNavigationOptions => ({
     title: t(`tabs.${name}`),
     headerShown: false,
+    // The board rings for new orders, also when a link opened another tab first.
+    lazy: name !== 'Board',
     tabBarIcon: ({ focused, size }) => (
       <Icon
         name={focused ? icon : `${icon}-outline`}
