@@ -15,7 +15,7 @@ const TRANSITIONS: Record<OrderStatus, readonly OrderStatus[]> = {
 
 const ACTIVE_STATUSES: readonly OrderStatus[] = ['pending_payment', 'paid', 'preparing', 'ready'];
 
-export type RefundCause = Pick<Refund, 'reason' | 'message'>;
+type RefundCause = Pick<Refund, 'reason' | 'message'>;
 
 export function canTransition(from: OrderStatus, to: OrderStatus): boolean {
   return TRANSITIONS[from].includes(to);

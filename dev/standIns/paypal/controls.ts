@@ -17,7 +17,7 @@ import {
 } from './state';
 
 /** One PayPal order in the merchant's books. */
-export interface PaymentEntry {
+interface PaymentEntry {
   /** The `custom_id`. */
   orderId: string;
   paypalOrderId: string;

@@ -6,7 +6,7 @@ import { createControls, type PayPalControls } from './controls';
 import { createControlRouter } from './remoteControls';
 import { createState, type PayPalStandInOptions } from './state';
 
-export interface PayPalStandIn extends PayPalControls {
+interface PayPalStandIn extends PayPalControls {
   /** Serves PayPal's REST API, the approval page and the controls. It can be mounted at any path. */
   router: Router;
 }
