@@ -19,7 +19,7 @@ async function main(): Promise<void> {
 
   const uid = await setAdminClaim(getAuth(initializeApp({ projectId: project })), email, !revoke);
   console.log(`${revoke ? 'Revoked' : 'Granted'} the admin claim: project=${project} uid=${uid}`);
-  console.log('It takes effect at the next sign-in, or within one hour.');
+  console.log('It applies from the next sign-in. Issued ID tokens stay valid for up to an hour.');
 }
 
 main().catch((error: Error) => {

@@ -66,6 +66,8 @@ export const referralTexts: typeof englishTexts = {
       progress: 'Verlauf',
       note: 'Dein Kontakthinweis',
       recommendAnother: 'Noch ein Café empfehlen',
+      rejectedTitle: 'Trotzdem danke',
+      rejectedMessage: 'Diesmal hat es nicht geklappt. Wir melden uns, falls sich das ändert.',
       openCafe: 'Zum Café',
       rewarded: 'Danke! Sie wurde dir gutgeschrieben.',
       laterSender: 'Jemand hat dieses Café vor dir empfohlen',

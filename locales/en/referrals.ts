@@ -65,6 +65,8 @@ export const referralTexts = {
       progress: 'Progress',
       note: 'Your contact note',
       recommendAnother: 'Recommend another café',
+      rejectedTitle: 'Thank you anyway',
+      rejectedMessage: 'It did not work out this time. We will tell you if that changes.',
       openCafe: 'Open the café',
       rewarded: 'Thank you! It has been added to your credit.',
       laterSender: 'Someone recommended this café before you',

@@ -10,6 +10,7 @@ import { Badge } from '@/components/ui/Badge';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
+import { EmptyState } from '@/components/ui/EmptyState';
 import { QueryView } from '@/components/ui/QueryView';
 import { Screen } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
@@ -29,6 +30,10 @@ function ReferralDetail({ referral }: { referral: Referral }): ReactNode {
   const { t, language } = useLocale();
   const navigation = useNavigation();
   const { code, url, shareInvitation } = useInvitation(referral);
+  const recommendAction = {
+    label: t('referrals.detail.recommendAnother'),
+    onPress: () => navigation.navigate('NewReferral'),
+  };
   const showShareFailure = (): void =>
     showToast({ title: t('referrals.invitation.shareUnavailable'), tone: 'accent', icon: 'link' });
 
@@ -51,12 +56,7 @@ function ReferralDetail({ referral }: { referral: Referral }): ReactNode {
           caption={t('referrals.detail.rewarded')}
           illustration="cakeSlice"
         >
-          <Button
-            label={t('referrals.detail.recommendAnother')}
-            variant="light"
-            size="small"
-            onPress={() => navigation.navigate('NewReferral')}
-          />
+          <Button {...recommendAction} variant="light" size="small" />
         </AmountCard>
       )}
       <ReferralTimeline progress={referral} />
@@ -65,6 +65,15 @@ function ReferralDetail({ referral }: { referral: Referral }): ReactNode {
           code={code}
           url={url}
           onShare={() => void shareInvitation().catch(showShareFailure)}
+        />
+      )}
+      {referral.status === 'rejected' && (
+        <EmptyState
+          illustration="pretzel"
+          icon="heart"
+          title={t('referrals.detail.rejectedTitle')}
+          message={t('referrals.detail.rejectedMessage')}
+          action={recommendAction}
         />
       )}
       {referral.note !== null && (

@@ -6,6 +6,19 @@ import type { Lead, LinkConflict } from '@/types/referral';
 import { getCafeRewards, getLeads } from './collections';
 import { computeLeadId } from './documentIds';
 
+/** Returns the lead that has the café's name and the lead whose code the café entered. */
+async function findLeadsOfCafe(
+  db: Firestore,
+  transaction: Transaction,
+  cafe: CafeIndexEntry,
+): Promise<Lead[]> {
+  const [sameNameLead, invitingLeads] = await Promise.all([
+    transaction.get(getLeads(db).doc(computeLeadId({ ...cafe, cafeName: cafe.name }))),
+    transaction.get(getLeads(db).where('invitedCafeIds', 'array-contains', cafe.id).limit(1)),
+  ]);
+  return [sameNameLead, ...invitingLeads.docs].flatMap((snapshot) => snapshot.data() ?? []);
+}
+
 /** Returns null if `cafe` can be linked to `lead`. */
 export async function findLinkConflict(
   db: Firestore,
@@ -18,10 +31,9 @@ export async function findLinkConflict(
   const reward = (await transaction.get(getCafeRewards(db).doc(cafe.id))).data();
   if (reward) return reward.leadId === lead.id ? null : 'cafe_already_rewarded';
 
-  // A lead of the café's name may have been set to joined before the café's account existed.
-  const sameNameLeadId = computeLeadId({ ...cafe, cafeName: cafe.name });
-  if (sameNameLeadId === lead.id) return null;
-  const sameNameLead = (await transaction.get(getLeads(db).doc(sameNameLeadId))).data();
-  const wasRewardedUnlinked = sameNameLead?.status === 'joined' && sameNameLead.cafeId === null;
-  return wasRewardedUnlinked ? 'cafe_already_rewarded' : null;
+  // Another lead may have been set to joined before the café's account existed.
+  const hasUnlinkedReward = (await findLeadsOfCafe(db, transaction, cafe)).some(
+    ({ id, status, cafeId }) => id !== lead.id && status === 'joined' && cafeId === null,
+  );
+  return hasUnlinkedReward ? 'cafe_already_rewarded' : null;
 }

@@ -75,6 +75,14 @@ describe('linking', () => {
     await expectRefusal(flow.setStatus(otherReferral, 'joined', 'cafe-1'), 'cafe_already_rewarded');
   });
 
+  test("a café that entered a joined lead's code pays no second reward", async () => {
+    const otherReferral = await flow.createReferral({ cafeName: 'Hofcafé Linde' });
+    await flow.setStatus(referral, 'joined');
+    await server.createCafe();
+    await enterCode(referral.invitationCode);
+    await expectRefusal(flow.setStatus(otherReferral, 'joined', 'cafe-1'), 'cafe_already_rewarded');
+  });
+
   test('a rewarded café pays no second reward through its invitation code', async () => {
     const otherReferral = await flow.createReferral({ cafeName: 'Hofcafé Linde' });
     await server.createCafe();
