@@ -32,3 +32,8 @@ export function getPayouts(db: Firestore): CollectionReference<Payout> {
 export function getReferralSettings(db: Firestore): DocumentReference<ReferralSettings> {
   return getCollection<ReferralSettings>(db, collectionPaths.settings).doc(REFERRAL_SETTINGS_ID);
 }
+
+/** Each transaction that creates a referral of `userId` reads and writes this document. */
+export function getSenderLock(db: Firestore, userId: string): DocumentReference {
+  return db.collection(collectionPaths.rateLimits(userId)).doc('openReferrals');
+}

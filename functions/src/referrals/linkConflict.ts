@@ -14,7 +14,7 @@ async function findLeadsOfCafe(
 ): Promise<Lead[]> {
   const [sameNameLead, invitingLeads] = await Promise.all([
     transaction.get(getLeads(db).doc(computeLeadId({ ...cafe, cafeName: cafe.name }))),
-    transaction.get(getLeads(db).where('invitedCafeIds', 'array-contains', cafe.id).limit(1)),
+    getLeads(db).where('invitedCafeIds', 'array-contains', cafe.id).limit(1).get(),
   ]);
   return [sameNameLead, ...invitingLeads.docs].flatMap((snapshot) => snapshot.data() ?? []);
 }

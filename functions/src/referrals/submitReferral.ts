@@ -11,7 +11,7 @@ import type { Actor } from '../core/authorization';
 import { getCafes } from '../core/collections';
 import type { ServerContext } from '../core/context';
 import { resolveCity } from '../places/resolveCity';
-import { getInvitations, getLeads, getReferrals } from './collections';
+import { getInvitations, getLeads, getReferrals, getSenderLock } from './collections';
 import { type CafeIdentity, computeLeadId } from './documentIds';
 import { generateInvitationCode } from './invitations';
 import { pickProgress } from './leadProgress';
@@ -92,13 +92,15 @@ async function saveSubmission(
   submission: Submission,
 ): Promise<CallableResponse<'submitReferral'>> {
   const leadReference = getLeads(db).doc(submission.leadId);
+  const senderLock = getSenderLock(db, submission.sender.id);
+  await transaction.get(senderLock);
+  const existingLead = (await transaction.get(leadReference)).data();
+
+  // `senderLock` serializes the sender's submissions, so these queries need no locks of their own.
   const ownReferrals = getReferrals(db).where('referrerId', '==', submission.sender.id);
-  const [leadSnapshot, repeatedReferrals, openReferrals] = await Promise.all([
-    transaction.get(leadReference),
-    transaction.get(ownReferrals.where('leadId', '==', submission.leadId).limit(1)),
-    transaction.get(
-      ownReferrals.where('status', 'in', OPEN_REFERRAL_STATUSES).limit(MAX_OPEN_REFERRALS),
-    ),
+  const [repeatedReferrals, openReferrals] = await Promise.all([
+    ownReferrals.where('leadId', '==', submission.leadId).limit(1).get(),
+    ownReferrals.where('status', 'in', OPEN_REFERRAL_STATUSES).limit(MAX_OPEN_REFERRALS).get(),
   ]);
 
   const repeatedReferral = repeatedReferrals.docs[0]?.data();
@@ -107,9 +109,9 @@ async function saveSubmission(
     throw new RequestError('too_many_open_referrals', { maxCount: MAX_OPEN_REFERRALS });
   }
 
-  const existingLead = leadSnapshot.data();
   const lead = existingLead ? addSender(existingLead, submission) : createLead(submission);
   const referral = createReferral(lead, submission);
+  transaction.set(senderLock, { lastReferralId: referral.id });
   transaction.set(leadReference, lead);
   transaction.create(getReferrals(db).doc(referral.id), referral);
   if (existingLead) return { outcome: 'merged', referral };

@@ -20,19 +20,17 @@ async function updateBatch(
   const lead = (await transaction.get(leadReference)).data();
   if (!lead?.hasStaleReferrals) return [];
 
-  const { docs } = await transaction.get(
-    getReferrals(db)
-      .where('leadId', '==', leadId)
-      .where('revision', '<', lead.revision)
-      .orderBy('revision')
-      .orderBy('createdAt')
-      .limit(REFERRALS_PER_BATCH),
-  );
+  // The lead is written with every new referral and batch, so the query needs no locks of its own.
+  const { docs } = await getReferrals(db)
+    .where('leadId', '==', leadId)
+    .where('revision', '<', lead.revision)
+    .orderBy('revision')
+    .orderBy('createdAt')
+    .limit(REFERRALS_PER_BATCH)
+    .get();
   const progress = pickProgress(lead);
   for (const { ref } of docs) transaction.update(ref, { ...progress });
-  if (docs.length < REFERRALS_PER_BATCH) {
-    transaction.update(leadReference, { hasStaleReferrals: false });
-  }
+  transaction.update(leadReference, { hasStaleReferrals: docs.length === REFERRALS_PER_BATCH });
   return docs
     .map((document) => document.data())
     .filter(({ status }) => status !== lead.status)
