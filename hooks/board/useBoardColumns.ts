@@ -24,6 +24,8 @@ export function useBoardColumns(cafeId: string, date: string): LiveResult<BoardC
 
   const data = useMemo(() => {
     if (!active.data) return undefined;
+    // Active tickets do not wait for the collected ones, but "no orders" needs both answers.
+    if (active.data.length === 0 && !collected.data) return undefined;
     const listenerTickets = [...active.data, ...(collected.data ?? [])];
     return groupIntoColumns(mergeTickets({ listenerTickets, responseTickets, pendingAdvances }));
   }, [active.data, collected.data, responseTickets, pendingAdvances]);

@@ -36,7 +36,7 @@ export const cafeAdminTexts: typeof englishTexts = {
     noMatchTitle: 'Keine Bestellung gefunden',
     noMatchMessage:
       'Gib die Bestellnummer oder PayPal-Transaktion vom Beleg, den 4-stelligen Abholcode oder den Namen des Gastes ein.',
-    failures_one: '{{count}}-mal fehlgeschlagen',
+    failures_one: 'Einmal fehlgeschlagen',
     failures_other: '{{count}}-mal fehlgeschlagen',
     pending: 'Wartet auf PayPal',
     nextAttempt: 'Nächster Versuch um {{time, time}}',

@@ -32,7 +32,7 @@ export const cafeAdminTexts = {
     noMatchTitle: 'No order found',
     noMatchMessage:
       'Enter the order number or PayPal transaction from the receipt, the 4-digit pickup code, or the customer’s name.',
-    failures_one: 'Failed {{count}} time',
+    failures_one: 'Failed once',
     failures_other: 'Failed {{count}} times',
     pending: 'Waiting for PayPal',
     nextAttempt: 'Next attempt at {{time, time}}',
