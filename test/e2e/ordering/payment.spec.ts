@@ -193,3 +193,11 @@ test('a payment approved after the app died completes on the next start', async 
   await restartedPage.goto('/checkout');
   await expect(restartedPage.getByRole('heading', { name: 'Your cart is empty' })).toBeVisible();
 });
+
+test('a paid order leaves neither PayPal nor Checkout behind', async ({ checkoutPage: page }) => {
+  const payPalPage = await openPayPal(page);
+  await Promise.all([payPalPage.waitForEvent('close'), answerPayPal(payPalPage, 'approve')]);
+  await expect(getPickupCode(page)).toBeVisible();
+  await getButton(page, 'Back').click();
+  await expect(page).toHaveURL('/discover');
+});

@@ -69,6 +69,8 @@ beforeEach(async () => {
   jest.mocked(capturePayPalOrder).mockImplementation(async () => buildPlacedOrder());
 });
 
+afterEach(() => jest.useRealTimers());
+
 describe('pickup time', () => {
   test('the earliest free slot is preselected after a full one', async () => {
     mockQuote({ fullSlots: [DEFAULT_NOW + 15 * MINUTE_MS] });
@@ -194,6 +196,17 @@ describe('payment', () => {
       await screen.findByRole('button', { name: 'Continue to PayPal', disabled: false }),
     ).toBeVisible();
     expect(useCartStore.getState().lines).toEqual(buildOrderLines());
+  });
+
+  test('a slow call says that nothing is charged twice', async () => {
+    jest.mocked(placeOrder).mockReturnValueOnce(new Promise(() => {}));
+    await renderScreen(CheckoutScreen);
+    await waitUntilOrderable();
+    jest.useFakeTimers();
+    await userEvent.press(getOrderButton());
+    await screen.findByText('Placing your order…');
+    await act(() => jest.advanceTimersByTimeAsync(4000));
+    expect(screen.getByText(/You will not be charged twice/)).toBeVisible();
   });
 
   test('a retry after a timeout repeats the request id', async () => {
