@@ -16,6 +16,7 @@ import type { Referral } from '@/types/referral';
 import { createLiveQuery } from '../support/createLiveQuery';
 import { renderScreen } from '../support/renderScreen';
 
+jest.mock('@/hooks/useDebouncedValue', () => ({ useDebouncedValue: (value: unknown) => value }));
 jest.mock('@/services/places');
 jest.mock('@/services/referrals');
 jest.mock('@/services/wallet');
