@@ -27,7 +27,7 @@ function createNodeProject(displayName, directories) {
   return {
     displayName,
     testMatch: directories.map((directory) => `<rootDir>/test/${directory}/**/*.test.{ts,tsx}`),
-    modulePathIgnorePatterns: ['<rootDir>/(\\.run|dist|functions/dist)/'],
+    modulePathIgnorePatterns: ['<rootDir>/(\\.run|dist|(dev/)?functions/dist)/'],
     moduleNameMapper,
     transform: {
       [SOURCE_PATTERN]: createTransformer({ platform: 'web', isServer: true }),

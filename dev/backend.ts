@@ -9,7 +9,7 @@ import { addCleanup, CommandError } from '@/scripts/command';
 import { getFunctionsBuildOptions } from '@/scripts/functionsBundle';
 import { connectAdminClients } from '@/test/emulator/adminClients';
 import { requestJson } from '@/test/emulator/emulatorApi';
-import { FUNCTIONS_SOURCE, startEmulators } from '@/test/emulator/emulators';
+import { getFunctionsDirectory, startEmulators } from '@/test/emulator/emulators';
 import { getRunPath, getStack } from '@/test/emulator/environment';
 import { PROJECT_ID, type Stack } from '@/test/emulator/stack';
 
@@ -21,13 +21,13 @@ async function bundleFunctions(): Promise<esbuild.BuildContext> {
   const bundler = await esbuild.context(
     getFunctionsBuildOptions(
       path.join(__dirname, 'functions/index.ts'),
-      getRunPath(FUNCTIONS_SOURCE, 'index.js'),
+      path.join(getFunctionsDirectory(), 'index.js'),
     ),
   );
   addCleanup(() => bundler.dispose());
   await bundler.rebuild();
   writeFileSync(
-    getRunPath(FUNCTIONS_SOURCE, 'package.json'),
+    path.join(getFunctionsDirectory(), 'package.json'),
     JSON.stringify({ ...functionsPackage, main: 'index.js' }),
   );
   return bundler;

@@ -8,8 +8,10 @@ import { getRunPath, ROOT_DIRECTORY } from './environment';
 import { startService } from './service';
 import { LOOPBACK_HOST, PROJECT_ID, type Stack } from './stack';
 
-/** The functions' source directory, inside the run directory. */
-export const FUNCTIONS_SOURCE = 'functions';
+/** Not in `.run`: the emulator's file watcher ignores every path inside a dot directory. */
+export function getFunctionsDirectory(): string {
+  return path.join(ROOT_DIRECTORY, 'dev/functions/dist', path.basename(getRunPath()));
+}
 
 function writeRunFile(relativePath: string, content: object): void {
   mkdirSync(path.dirname(getRunPath(relativePath)), { recursive: true });
@@ -20,7 +22,10 @@ function buildFirebaseConfig({ ports, bindHost }: Stack) {
   return {
     // The CLI refuses a relative path that leaves the configuration's directory.
     firestore: { rules: path.join(ROOT_DIRECTORY, 'firestore.rules') },
-    functions: { source: FUNCTIONS_SOURCE, runtime: 'nodejs22' },
+    functions: {
+      source: path.relative(getRunPath(), getFunctionsDirectory()),
+      runtime: 'nodejs22',
+    },
     emulators: {
       auth: { host: bindHost, port: ports.auth },
       firestore: { host: bindHost, port: ports.firestore, websocketPort: ports.firestoreWebSocket },
