@@ -48,7 +48,10 @@ test('a deletion signs out and clears every device', async ({ server, openApp })
   const page = await openApp(customer, '/profile');
   await getButton(page, 'Delete account').click();
   await page.getByRole('textbox', { name: 'Password' }).fill(customer.password);
-  await getButton(page, 'Delete permanently').click();
+  await Promise.all([
+    page.waitForResponse('**/deleteAccount'),
+    getButton(page, 'Delete permanently').click(),
+  ]);
 
   for (const device of [page, otherDevice]) {
     await expect(device.getByText('Your account has been deleted.')).toBeVisible();
