@@ -1,8 +1,8 @@
-import { documentId, onSnapshot, query, where } from 'firebase/firestore';
+import { onSnapshot, orderBy, type Query, query, where } from 'firebase/firestore';
 
 import type { RequestError } from '@/lib/api/requestError';
 import { collectionPaths } from '@/lib/collectionPaths';
-import { OVERVIEW_TILE_ID } from '@/lib/discover/tileGrid';
+import { OVERVIEW_TILE_ID, parseTileId } from '@/lib/discover/tileGrid';
 import type { AppOffers } from '@/types/promotion';
 import type { Tile, TileOverview } from '@/types/tile';
 
@@ -10,22 +10,33 @@ import { getCollection, getDocument } from './firebase/documents';
 import { toRequestError } from './firebase/firestoreError';
 import { type LiveQuery, watchDocument } from './firebase/liveQuery';
 
+/** One range query. An `in` filter would run as a separate query for each id. */
+function createRectangleQuery(tileIds: string[]): Query<Tile> {
+  const cells = tileIds.map(parseTileId);
+  const ranges = (['row', 'column'] as const).flatMap((field) => {
+    const values = cells.map((cell) => cell[field]);
+    return [where(field, '>=', Math.min(...values)), where(field, '<=', Math.max(...values))];
+  });
+  return query(
+    getCollection<Tile>(collectionPaths.tiles),
+    ...ranges,
+    orderBy('row'),
+    orderBy('column'),
+  );
+}
+
 /**
- * Delivers all of `tileIds` (at most 30) on the server's first answer, then only changed tiles.
- * A tile without a document is delivered empty. Returns a function that stops the listener.
+ * `tileIds` must fill a rectangle. Delivers all of them on the server's first answer, then only the
+ * changed ones; a tile without a document is empty. Returns a function that stops the listener.
  */
 export function subscribeToTiles(
   tileIds: string[],
   onTiles: (tiles: Tile[]) => void,
   onError: (error: RequestError) => void,
 ): () => void {
-  const source = query(
-    getCollection<Tile>(collectionPaths.tiles),
-    where(documentId(), 'in', tileIds),
-  );
   let hasServerAnswer = false;
   return onSnapshot(
-    source,
+    createRectangleQuery(tileIds),
     { includeMetadataChanges: true },
     {
       next: (snapshot) => {

@@ -21,13 +21,21 @@ export type CafeCard = Pick<
   | 'offers'
 >;
 
-/** The document `tiles/{id}`: the listed cafés of one grid cell. An empty cell has no document. */
+export interface Cell {
+  row: number;
+  column: number;
+}
+
+/** The listed cafés of one grid cell. */
 export const tileSchema = z.object({
   id: z.string(),
   /** The result of `encodeCafeCard` by café id. */
   cards: z.record(z.string()),
 });
 export type Tile = z.infer<typeof tileSchema>;
+
+/** The document `tiles/{id}`. An empty cell has none. */
+export type TileDocument = Tile & Cell;
 
 /** A number of cafés in one city, at their centroid. */
 export interface CafeCount extends Coordinates {

@@ -1,12 +1,13 @@
-import type { CafeCard, Tile } from '@/types/tile';
+import type { CafeCard, TileDocument } from '@/types/tile';
 
 import { groupBy } from '../arrays';
 import { encodeCafeCard } from './cafeCards';
-import { getTileId } from './tileGrid';
+import { getTileId, parseTileId } from './tileGrid';
 
-export function createTiles(cafes: readonly CafeCard[]): Tile[] {
+export function createTiles(cafes: readonly CafeCard[]): TileDocument[] {
   return [...groupBy(cafes, getTileId)].map(([id, members]) => ({
     id,
+    ...parseTileId(id),
     cards: Object.fromEntries(members.map((cafe) => [cafe.id, encodeCafeCard(cafe)])),
   }));
 }

@@ -1,7 +1,7 @@
 import type { Coordinates } from '@/types/geo';
+import type { Cell } from '@/types/tile';
 
-import { getDistanceMeters } from '../geo';
-import { clamp } from './clamp';
+import { createRange } from '../arrays';
 
 export const NEARBY_RADIUS_METERS = 10_000;
 export const OVERVIEW_TILE_ID = 'overview';
@@ -12,12 +12,6 @@ const TILE_LNG_DEGREES = 0.08;
 
 /** Two cells span at least the nearby radius everywhere in Germany. */
 const NEARBY_CELL_OFFSETS = [-2, -1, 0, 1, 2];
-const ROUNDING_MARGIN_METERS = 10;
-
-interface Cell {
-  row: number;
-  column: number;
-}
 
 function getCell({ lat, lng }: Coordinates): Cell {
   return { row: Math.floor(lat / TILE_LAT_DEGREES), column: Math.floor(lng / TILE_LNG_DEGREES) };
@@ -27,25 +21,46 @@ function toTileId({ row, column }: Cell): string {
   return `${row}_${column}`;
 }
 
-function getDistanceToCell(position: Coordinates, { row, column }: Cell): number {
-  return getDistanceMeters(position, {
-    lat: clamp(position.lat, row * TILE_LAT_DEGREES, (row + 1) * TILE_LAT_DEGREES),
-    lng: clamp(position.lng, column * TILE_LNG_DEGREES, (column + 1) * TILE_LNG_DEGREES),
-  });
+export function parseTileId(tileId: string): Cell {
+  const [row, column] = tileId.split('_');
+  return { row: Number(row), column: Number(column) };
 }
 
 export function getTileId(position: Coordinates): string {
   return toTileId(getCell(position));
 }
 
-/** Returns the ids of the tiles, at most 25, that reach into the nearby radius of `center`. */
+/** Returns the ids of the 5 × 5 tiles that cover the nearby radius of `center`, row by row. */
 export function getNearbyTileIds(center: Coordinates): string[] {
   const { row, column } = getCell(center);
   return NEARBY_CELL_OFFSETS.flatMap((rowOffset) =>
-    NEARBY_CELL_OFFSETS.map((offset) => ({ row: row + rowOffset, column: column + offset })),
-  )
-    .filter(
-      (cell) => getDistanceToCell(center, cell) <= NEARBY_RADIUS_METERS + ROUNDING_MARGIN_METERS,
-    )
-    .map(toTileId);
+    NEARBY_CELL_OFFSETS.map((offset) =>
+      toTileId({ row: row + rowOffset, column: column + offset }),
+    ),
+  );
+}
+
+/** Splits `tileIds`, given row by row, into filled rectangles, each of which is one range query. */
+export function splitIntoRectangles(tileIds: readonly string[]): string[][] {
+  const remainingIds = new Set(tileIds);
+  const rectangles: string[][] = [];
+  for (const cornerId of tileIds) {
+    if (!remainingIds.has(cornerId)) continue;
+    const corner = parseTileId(cornerId);
+    const getRowIds = (rowOffset: number, width: number): string[] =>
+      createRange(width).map((offset) =>
+        toTileId({ row: corner.row + rowOffset, column: corner.column + offset }),
+      );
+    const isRemaining = (id: string): boolean => remainingIds.has(id);
+
+    let width = 1;
+    while (getRowIds(0, width + 1).every(isRemaining)) width++;
+    let height = 1;
+    while (getRowIds(height, width).every(isRemaining)) height++;
+
+    const rectangle = createRange(height).flatMap((rowOffset) => getRowIds(rowOffset, width));
+    for (const id of rectangle) remainingIds.delete(id);
+    rectangles.push(rectangle);
+  }
+  return rectangles;
 }

@@ -1,3 +1,5 @@
+import { splitIntoRectangles } from './tileGrid';
+
 export interface TileWatcher {
   /** Ensures that `tileIds` are watched, and stops the listeners that serve none of them. */
   watchTiles: (tileIds: readonly string[]) => void;
@@ -5,8 +7,8 @@ export interface TileWatcher {
 }
 
 /**
- * Keeps a moving set of tiles live. Each call starts at most one listener, for the tiles that are
- * new, so that panning never reads a tile again that is still in range.
+ * Keeps a moving set of tiles live. Listeners start only for the tiles that are new, one for each
+ * rectangle, so that panning never reads a tile again that is still in range.
  */
 export function createTileWatcher(subscribe: (tileIds: string[]) => () => void): TileWatcher {
   const listeners = new Set<{ tileIds: string[]; unsubscribe: () => void }>();
@@ -21,8 +23,10 @@ export function createTileWatcher(subscribe: (tileIds: string[]) => () => void):
       listeners.delete(listener);
     }
     const watchedIds = getWatchedIds();
-    const tileIds = requiredIds.filter((id) => !watchedIds.has(id));
-    if (tileIds.length > 0) listeners.add({ tileIds, unsubscribe: subscribe(tileIds) });
+    const newIds = requiredIds.filter((id) => !watchedIds.has(id));
+    for (const tileIds of splitIntoRectangles(newIds)) {
+      listeners.add({ tileIds, unsubscribe: subscribe(tileIds) });
+    }
   };
 
   return { watchTiles, getWatchedIds };

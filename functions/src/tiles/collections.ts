@@ -3,7 +3,7 @@ import type { CollectionReference, DocumentReference, Firestore } from 'firebase
 import { collectionPaths } from '@/lib/collectionPaths';
 import { OVERVIEW_TILE_ID } from '@/lib/discover/tileGrid';
 import type { CafeIndexEntry } from '@/types/cafeIndex';
-import type { Tile, TileOverview } from '@/types/tile';
+import type { TileDocument, TileOverview } from '@/types/tile';
 
 import { getCollection } from '../core/collections';
 
@@ -11,7 +11,7 @@ export function getCafeIndex(db: Firestore): CollectionReference<CafeIndexEntry>
   return getCollection(db, collectionPaths.cafeIndex);
 }
 
-export function getTiles(db: Firestore): CollectionReference<Tile> {
+export function getTiles(db: Firestore): CollectionReference<TileDocument> {
   return getCollection(db, collectionPaths.tiles);
 }
 

@@ -2,6 +2,7 @@ import { FieldValue, type Firestore, type Transaction } from 'firebase-admin/fir
 
 import { encodeCafeCard } from '@/lib/discover/cafeCards';
 import { encodeCafeCounts } from '@/lib/discover/cafeCounts';
+import { parseTileId } from '@/lib/discover/tileGrid';
 import type { CafeIndexEntry } from '@/types/cafeIndex';
 import type { Tile } from '@/types/tile';
 
@@ -16,7 +17,7 @@ function hasSamePlacement(left?: CafeIndexEntry, right?: CafeIndexEntry): boolea
 function writeTileAndCounts(db: Firestore, transaction: Transaction, tile: Tile): void {
   const isEmpty = Object.keys(tile.cards).length === 0;
   if (isEmpty) transaction.delete(getTiles(db).doc(tile.id));
-  else transaction.set(getTiles(db).doc(tile.id), tile);
+  else transaction.set(getTiles(db).doc(tile.id), { ...tile, ...parseTileId(tile.id) });
 
   const counts = { [tile.id]: isEmpty ? FieldValue.delete() : encodeCafeCounts(tile) };
   transaction.set(getOverview(db), { counts }, { merge: true });

@@ -80,10 +80,15 @@ describe('the tile watcher', () => {
   }
 
   test('reads only the new tiles after a pan', () => {
-    expect(watchInTurn(['a', 'b'], ['b', 'c'], ['b', 'c'])).toEqual(['start a,b', 'start c']);
+    expect(watchInTurn(['0_0', '0_1'], ['0_1', '0_2'])).toEqual(['start 0_0,0_1', 'start 0_2']);
+  });
+
+  test('reads the new tiles of a diagonal pan as filled rectangles', () => {
+    const log = watchInTurn(['0_0', '0_1', '1_0', '1_1'], ['1_1', '1_2', '2_1', '2_2']);
+    expect(log).toEqual(['start 0_0,0_1,1_0,1_1', 'start 1_2,2_2', 'start 2_1']);
   });
 
   test('stops a listener once all its tiles are out of range', () => {
-    expect(watchInTurn(['a', 'b'], ['c'])).toEqual(['start a,b', 'stop a,b', 'start c']);
+    expect(watchInTurn(['0_0'], ['9_9'])).toEqual(['start 0_0', 'stop 0_0', 'start 9_9']);
   });
 });
