@@ -1,5 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
-import { useMutation } from '@tanstack/react-query';
+import { useNavigation, useRoute } from '@react-navigation/native';
 
 import { RequestError } from '@/lib/api/requestError';
 import { getBerlinDate } from '@/lib/berlinTime';
@@ -11,6 +10,7 @@ import { fetchCafe } from '@/services/cafes';
 import { fetchOrderedItems } from '@/services/history/orderedItems';
 import { replaceCart, useCartStore } from '@/store/cartStore';
 import { getNow } from '@/store/clockStore';
+import { setReorderAttempt, useReorderStore } from '@/store/reorderStore';
 import type { Order } from '@/types/order';
 
 export interface Reorder {
@@ -45,42 +45,51 @@ function fillCart({ cafe, lines, replacedCafeName }: ReorderProposal): void {
   if (replacedCafeName === null) useCartStore.setState({ note, promoCode });
 }
 
+function clearAttempt(): void {
+  setReorderAttempt(null);
+}
+
 /** Fills the cart from a past order and opens checkout, at once if there is nothing to confirm. */
 export function useReorder(): Reorder {
   const navigation = useNavigation();
-  const { mutate, reset, data, error, isPending, variables } = useMutation({
-    mutationFn: createProposal,
-  });
+  const routeKey = useRoute().key;
+  const attempt = useReorderStore((state) =>
+    state.attempt?.routeKey === routeKey ? state.attempt : null,
+  );
 
   const openCheckout = (proposal: ReorderProposal): void => {
-    reset();
+    clearAttempt();
     fillCart(proposal);
     navigation.navigate('Checkout');
   };
 
   const openMenu = (cafeId: string): void => {
-    reset();
+    clearAttempt();
     navigation.navigate('CafeDetail', { cafeId });
   };
 
-  const start = (order: Order): void =>
-    mutate(order, {
-      onSettled: (proposal) => {
-        // On a slow connection, the customer may have left the screen in the meantime.
-        if (!navigation.isFocused()) reset();
-        else if (proposal && !needsConfirmation(proposal)) openCheckout(proposal);
-      },
-    });
+  const runAttempt = async (order: Order): Promise<void> => {
+    const pendingAttempt = { routeKey, pendingOrderId: order.id };
+    setReorderAttempt(pendingAttempt);
+    const result = await createProposal(order).catch((error: Error) => error);
+
+    // Meanwhile, the customer may have pressed another order or left the screen.
+    if (useReorderStore.getState().attempt !== pendingAttempt) return;
+    if (!navigation.isFocused()) clearAttempt();
+    else if (result instanceof Error) setReorderAttempt({ routeKey, error: result });
+    else if (needsConfirmation(result)) setReorderAttempt({ routeKey, proposal: result });
+    else openCheckout(result);
+  };
 
   return {
-    start,
-    pendingOrderId: isPending ? variables.id : null,
+    start: (order) => void runAttempt(order),
+    pendingOrderId: attempt?.pendingOrderId ?? null,
     dialog: {
-      proposal: data && needsConfirmation(data) ? data : null,
-      error,
+      proposal: attempt?.proposal ?? null,
+      error: attempt?.error ?? null,
       onConfirm: openCheckout,
       onOpenMenu: openMenu,
-      onDismiss: reset,
+      onDismiss: clearAttempt,
     },
   };
 }

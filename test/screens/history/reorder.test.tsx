@@ -1,5 +1,6 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { screen, userEvent } from '@testing-library/react-native';
+import { act, screen, userEvent } from '@testing-library/react-native';
+import { useState } from 'react';
 import { Text } from 'react-native';
 
 import { UsualOrderCard } from '@/components/reorder/UsualOrderCard';
@@ -136,6 +137,32 @@ describe('the usual order', () => {
   test('shows the earliest pickup time', async () => {
     await renderScreen(UsualOrder, { now: DEFAULT_NOW + 1000 });
     expect(await screen.findByText(/^Röstwerk · ready\s08:15$/)).toBeOnTheScreen();
+  });
+
+  test('a pending reorder survives a remount of its card', async () => {
+    function RemountableUsualOrder() {
+      const [key, setKey] = useState(0);
+      return (
+        <>
+          <Text role="button" onPress={() => setKey(key + 1)}>
+            Remount
+          </Text>
+          <UsualOrder key={key} />
+        </>
+      );
+    }
+    let resolveCafe = () => {};
+    jest
+      .mocked(fetchCafe)
+      .mockReturnValue(new Promise((resolve) => (resolveCafe = () => resolve(buildCafe()))));
+    mockMenu([FLAT_WHITE]);
+    await renderScreen(RemountableUsualOrder);
+
+    await pressButton('Order your usual');
+    await pressButton('Remount');
+    await act(async () => resolveCafe());
+
+    expect(await screen.findByText('Changed since last time')).toBeOnTheScreen();
   });
 
   test('cannot be ordered after closing', async () => {
