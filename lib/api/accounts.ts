@@ -7,7 +7,7 @@ import { createTextSchema } from './fields';
 
 export const MAX_DISPLAY_NAME_LENGTH = 60;
 
-export const displayNameSchema = createTextSchema({
+const displayNameSchema = createTextSchema({
   maxLength: MAX_DISPLAY_NAME_LENGTH,
   missing: 'name_missing',
   tooLong: 'name_too_long',

@@ -16,7 +16,7 @@ import { serveWebExport } from './staticServer';
  * Each level includes the previous one: `database` is the Auth and Firestore emulators,
  * `functions` adds that emulator and the stand-ins, and `app` adds the web app.
  */
-export const STACK_LEVELS = ['none', 'database', 'functions', 'app'] as const;
+const STACK_LEVELS = ['none', 'database', 'functions', 'app'] as const;
 export type StackLevel = (typeof STACK_LEVELS)[number];
 
 /** Runs against the stack of `npm run dev` instead of starting one. */

@@ -8,7 +8,7 @@ import type { User } from '@/types/user';
 
 import { buildCafe, buildMenuItem, buildUser } from './builders';
 
-export const TEST_PASSWORD = 'correct horse';
+const TEST_PASSWORD = 'correct horse';
 
 export type TestUser = User & { isAdmin: boolean; password: string };
 

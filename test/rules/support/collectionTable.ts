@@ -5,7 +5,7 @@ import { CALLERS, type Principal, USERS } from './principals';
 
 export type Operation = 'get' | 'listOwn' | 'listAll' | 'create' | 'update' | 'delete';
 
-export interface CollectionRow {
+interface CollectionRow {
   /** The id in a subcollection's path. */
   parentId?: string;
   id?: string;
