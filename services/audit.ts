@@ -1,21 +1,15 @@
-import { limit, orderBy, query, where } from 'firebase/firestore';
-
 import { collectionPaths } from '@/lib/collectionPaths';
 import type { AuditEntry } from '@/types/audit';
 
-import { getCollection } from './firebase/documents';
 import { type LiveQuery, watchDocuments } from './firebase/liveQuery';
 
 const MAX_AUDIT_ENTRIES = 50;
 
 export function watchAuditTrail(recordPath: string): LiveQuery<AuditEntry[]> {
-  return watchDocuments(
-    `${collectionPaths.auditEntries}:${recordPath}`,
-    query(
-      getCollection<AuditEntry>(collectionPaths.auditEntries),
-      where('recordPath', '==', recordPath),
-      orderBy('createdAt', 'desc'),
-      limit(MAX_AUDIT_ENTRIES),
-    ),
-  );
+  return watchDocuments({
+    path: collectionPaths.auditEntries,
+    where: [['recordPath', '==', recordPath]],
+    orderBy: { createdAt: 'desc' },
+    limit: MAX_AUDIT_ENTRIES,
+  });
 }

@@ -1,19 +1,18 @@
-import { limit, type Query, query, where } from 'firebase/firestore';
-
 import { collectionPaths } from '@/lib/collectionPaths';
 import { MAX_MENU_ITEMS, parseMenuItem } from '@/lib/menu';
 import type { Cafe } from '@/types/cafe';
 import type { MenuItem } from '@/types/menu';
 
-import { fetchDocument, fetchDocuments, getCollection, getDocument } from './firebase/documents';
+import { fetchDocument, fetchDocuments } from './firebase/documents';
 import { type LiveQuery, mapLiveQuery, watchDocument, watchDocuments } from './firebase/liveQuery';
+import type { QuerySpec } from './firebase/querySpec';
 
-function getMenuQuery(cafeId: string): Query<unknown> {
-  return query(
-    getCollection(collectionPaths.menuItems(cafeId)),
-    where('deleted', '==', false),
-    limit(MAX_MENU_ITEMS),
-  );
+function getMenuQuery(cafeId: string): QuerySpec {
+  return {
+    path: collectionPaths.menuItems(cafeId),
+    where: [['deleted', '==', false]],
+    limit: MAX_MENU_ITEMS,
+  };
 }
 
 function parseMenu(documents: unknown[]): MenuItem[] {
@@ -21,18 +20,15 @@ function parseMenu(documents: unknown[]): MenuItem[] {
 }
 
 export function watchCafe(cafeId: string): LiveQuery<Cafe | null> {
-  return watchDocument(getDocument<Cafe>(collectionPaths.cafes, cafeId));
+  return watchDocument<Cafe>(collectionPaths.cafes, cafeId);
 }
 
 export function fetchCafe(cafeId: string): Promise<Cafe | null> {
-  return fetchDocument(getDocument<Cafe>(collectionPaths.cafes, cafeId));
+  return fetchDocument<Cafe>(collectionPaths.cafes, cafeId);
 }
 
 export function watchMenu(cafeId: string): LiveQuery<MenuItem[]> {
-  return mapLiveQuery(
-    watchDocuments(collectionPaths.menuItems(cafeId), getMenuQuery(cafeId)),
-    parseMenu,
-  );
+  return mapLiveQuery(watchDocuments(getMenuQuery(cafeId)), parseMenu);
 }
 
 export async function fetchMenu(cafeId: string): Promise<MenuItem[]> {

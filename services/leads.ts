@@ -1,12 +1,10 @@
-import { limit, orderBy, query, where } from 'firebase/firestore';
-
 import type { CallableInput } from '@/lib/api/callables';
 import { collectionPaths } from '@/lib/collectionPaths';
 import type { Lead, LeadMatch, LeadQueue, Referral } from '@/types/referral';
 
 import { callFunction } from './firebase/callFunction';
-import { getCollection, getDocument } from './firebase/documents';
 import { type LiveQuery, watchDocument, watchDocuments } from './firebase/liveQuery';
+import type { Filter } from './firebase/querySpec';
 
 /** The most requested cafés come first. A null `cityId` selects all cities. */
 export function watchLeads(
@@ -14,35 +12,29 @@ export function watchLeads(
   cityId: string | null,
   maxCount: number,
 ): LiveQuery<Lead[]> {
-  return watchDocuments(
-    `leads:${queue}:${cityId}:${maxCount}`,
-    query(
-      getCollection<Lead>(collectionPaths.leads),
-      queue === 'signed_up'
-        ? where('awaitsConfirmation', '==', true)
-        : where('status', '==', queue),
-      ...(cityId === null ? [] : [where('cityId', '==', cityId)]),
-      orderBy('senderCount', 'desc'),
-      orderBy('updatedAt', 'desc'),
-      limit(maxCount),
-    ),
-  );
+  const where: Filter[] = [
+    queue === 'signed_up' ? ['awaitsConfirmation', '==', true] : ['status', '==', queue],
+  ];
+  if (cityId !== null) where.push(['cityId', '==', cityId]);
+  return watchDocuments({
+    path: collectionPaths.leads,
+    where,
+    orderBy: { senderCount: 'desc', updatedAt: 'desc' },
+    limit: maxCount,
+  });
 }
 
 export function watchLead(leadId: string): LiveQuery<Lead | null> {
-  return watchDocument(getDocument<Lead>(collectionPaths.leads, leadId));
+  return watchDocument<Lead>(collectionPaths.leads, leadId);
 }
 
 export function watchLeadReferrals(leadId: string, maxCount: number): LiveQuery<Referral[]> {
-  return watchDocuments(
-    `leadReferrals:${leadId}:${maxCount}`,
-    query(
-      getCollection<Referral>(collectionPaths.referrals),
-      where('leadId', '==', leadId),
-      orderBy('createdAt'),
-      limit(maxCount),
-    ),
-  );
+  return watchDocuments({
+    path: collectionPaths.referrals,
+    where: [['leadId', '==', leadId]],
+    orderBy: { createdAt: 'asc' },
+    limit: maxCount,
+  });
 }
 
 export async function fetchLeadMatches(leadId: string, cafeName: string): Promise<LeadMatch[]> {

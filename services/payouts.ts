@@ -1,45 +1,32 @@
-import { type CollectionReference, limit, orderBy, query, where } from 'firebase/firestore';
-
 import type { CallableInput } from '@/lib/api/callables';
 import { collectionPaths } from '@/lib/collectionPaths';
 import { PAYOUT_QUEUE_STATUSES } from '@/lib/referrals/payoutStates';
 import type { Payout, PayoutQueue } from '@/types/payout';
 
 import { callFunction } from './firebase/callFunction';
-import { getCollection, getDocument } from './firebase/documents';
 import { type LiveQuery, watchDocument, watchDocuments } from './firebase/liveQuery';
 
-function getPayouts(): CollectionReference<Payout> {
-  return getCollection(collectionPaths.payouts);
-}
-
 export function watchOwnPayouts(userId: string, maxCount: number): LiveQuery<Payout[]> {
-  return watchDocuments(
-    `payouts:${userId}:${maxCount}`,
-    query(
-      getPayouts(),
-      where('userId', '==', userId),
-      orderBy('createdAt', 'desc'),
-      limit(maxCount),
-    ),
-  );
+  return watchDocuments({
+    path: collectionPaths.payouts,
+    where: [['userId', '==', userId]],
+    orderBy: { createdAt: 'desc' },
+    limit: maxCount,
+  });
 }
 
 /** Open payouts come oldest first, and finished ones newest first. */
 export function watchPayoutQueue(queue: PayoutQueue, maxCount: number): LiveQuery<Payout[]> {
-  return watchDocuments(
-    `payoutQueue:${queue}:${maxCount}`,
-    query(
-      getPayouts(),
-      where('status', 'in', PAYOUT_QUEUE_STATUSES[queue]),
-      orderBy('updatedAt', queue === 'finished' ? 'desc' : 'asc'),
-      limit(maxCount),
-    ),
-  );
+  return watchDocuments({
+    path: collectionPaths.payouts,
+    where: [['status', 'in', PAYOUT_QUEUE_STATUSES[queue]]],
+    orderBy: { updatedAt: queue === 'finished' ? 'desc' : 'asc' },
+    limit: maxCount,
+  });
 }
 
 export function watchPayout(payoutId: string): LiveQuery<Payout | null> {
-  return watchDocument(getDocument<Payout>(collectionPaths.payouts, payoutId));
+  return watchDocument<Payout>(collectionPaths.payouts, payoutId);
 }
 
 export async function requestPayout(input: CallableInput<'requestPayout'>): Promise<Payout> {

@@ -1,31 +1,28 @@
-import { limit, orderBy, type Query, query, where } from 'firebase/firestore';
-
 import type { CallableInput } from '@/lib/api/callables';
 import { collectionPaths } from '@/lib/collectionPaths';
 import type { Promotion } from '@/types/promotion';
 
 import { callFunction } from './firebase/callFunction';
-import {
-  fetchDocuments,
-  fetchPage,
-  getCollection,
-  type Page,
-  type PageCursor,
-} from './firebase/documents';
+import { fetchDocuments, fetchPage, type Page, type PageCursor } from './firebase/documents';
 
 const PAGE_SIZE = 30;
 
-/** A null `cafeId` selects the app-wide promotions. */
-function queryPromotions(cafeId: string | null): Query<Promotion> {
-  return query(getCollection<Promotion>(collectionPaths.promotions), where('cafeId', '==', cafeId));
-}
+// A null `cafeId` selects the app-wide promotions.
 
 /** Sorted by last day, which lists every current promotion before the ended ones. */
 export function fetchPromotionPage(
   cafeId: string | null,
   cursor: PageCursor | null,
 ): Promise<Page<Promotion>> {
-  return fetchPage(query(queryPromotions(cafeId), orderBy('endsAt', 'desc')), PAGE_SIZE, cursor);
+  return fetchPage(
+    {
+      path: collectionPaths.promotions,
+      where: [['cafeId', '==', cafeId]],
+      orderBy: { endsAt: 'desc' },
+      limit: PAGE_SIZE,
+    },
+    cursor,
+  );
 }
 
 /** Uses a query, because the rules refuse to get a promotion that does not exist. */
@@ -33,9 +30,14 @@ export async function fetchPromotion(
   cafeId: string | null,
   promotionId: string,
 ): Promise<Promotion | null> {
-  const [promotion] = await fetchDocuments(
-    query(queryPromotions(cafeId), where('id', '==', promotionId), limit(1)),
-  );
+  const [promotion] = await fetchDocuments<Promotion>({
+    path: collectionPaths.promotions,
+    where: [
+      ['cafeId', '==', cafeId],
+      ['id', '==', promotionId],
+    ],
+    limit: 1,
+  });
   return promotion ?? null;
 }
 

@@ -1,11 +1,9 @@
-import { orderBy, query } from 'firebase/firestore';
-
 import { collectionPaths } from '@/lib/collectionPaths';
 import type { Order } from '@/types/order';
 import type { PublicReview, ReviewInput } from '@/types/review';
 
 import { callFunction } from './firebase/callFunction';
-import { fetchPage, getCollection, type Page, type PageCursor } from './firebase/documents';
+import { fetchPage, type Page, type PageCursor } from './firebase/documents';
 
 /** Newest first. */
 export function fetchReviewPage(
@@ -13,8 +11,8 @@ export function fetchReviewPage(
   pageSize: number,
   cursor: PageCursor | null,
 ): Promise<Page<PublicReview>> {
-  const reviews = getCollection<PublicReview>(collectionPaths.publicReviews(cafeId));
-  return fetchPage(query(reviews, orderBy('createdAt', 'desc')), pageSize, cursor);
+  const path = collectionPaths.publicReviews(cafeId);
+  return fetchPage({ path, orderBy: { createdAt: 'desc' }, limit: pageSize }, cursor);
 }
 
 /** Resolves to the order with its `reviewStars`. */

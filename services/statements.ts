@@ -1,17 +1,13 @@
-import { orderBy, query } from 'firebase/firestore';
-
 import type { CallableInput, CallableResponse } from '@/lib/api/callables';
 import { collectionPaths } from '@/lib/collectionPaths';
 import type { MonthlyBalance } from '@/types/statistics';
 
 import { callFunction } from './firebase/callFunction';
-import { getCollection } from './firebase/documents';
 import { type LiveQuery, watchDocuments } from './firebase/liveQuery';
 
 /** One document a month, oldest first. All are needed, since any of them can hold a correction. */
 export function watchMonthlyBalances(cafeId: string): LiveQuery<MonthlyBalance[]> {
-  const path = collectionPaths.settlements(cafeId);
-  return watchDocuments(path, query(getCollection<MonthlyBalance>(path), orderBy('month')));
+  return watchDocuments({ path: collectionPaths.settlements(cafeId), orderBy: { month: 'asc' } });
 }
 
 export function settleStatement(

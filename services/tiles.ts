@@ -1,28 +1,23 @@
-import { onSnapshot, orderBy, type Query, query, where } from 'firebase/firestore';
-
 import type { RequestError } from '@/lib/api/requestError';
 import { collectionPaths } from '@/lib/collectionPaths';
 import { OVERVIEW_TILE_ID, parseTileId } from '@/lib/discover/tileGrid';
 import type { AppOffers } from '@/types/promotion';
 import type { Tile, TileOverview } from '@/types/tile';
 
-import { getCollection, getDocument } from './firebase/documents';
-import { toRequestError } from './firebase/firestoreError';
-import { type LiveQuery, watchDocument } from './firebase/liveQuery';
+import { type LiveQuery, watchDocument, watchQuerySnapshots } from './firebase/liveQuery';
+import type { Filter, QuerySpec } from './firebase/querySpec';
 
 /** One range query. An `in` filter would run as a separate query for each id. */
-function createRectangleQuery(tileIds: string[]): Query<Tile> {
+function createRectangleQuery(tileIds: string[]): QuerySpec {
   const cells = tileIds.map(parseTileId);
-  const ranges = (['row', 'column'] as const).flatMap((field) => {
+  const where = (['row', 'column'] as const).flatMap((field): Filter[] => {
     const values = cells.map((cell) => cell[field]);
-    return [where(field, '>=', Math.min(...values)), where(field, '<=', Math.max(...values))];
+    return [
+      [field, '>=', Math.min(...values)],
+      [field, '<=', Math.max(...values)],
+    ];
   });
-  return query(
-    getCollection<Tile>(collectionPaths.tiles),
-    ...ranges,
-    orderBy('row'),
-    orderBy('column'),
-  );
+  return { path: collectionPaths.tiles, where, orderBy: { row: 'asc', column: 'asc' } };
 }
 
 /**
@@ -34,31 +29,21 @@ export function subscribeToTiles(
   onTiles: (tiles: Tile[]) => void,
   onError: (error: RequestError) => void,
 ): () => void {
-  let hasServerAnswer = false;
-  return onSnapshot(
-    createRectangleQuery(tileIds),
-    { includeMetadataChanges: true },
-    {
-      next: (snapshot) => {
-        // Offline, the first snapshot is empty and must not replace the saved tiles.
-        if (!hasServerAnswer && snapshot.metadata.fromCache) return;
-        const changedIds = hasServerAnswer
-          ? snapshot.docChanges().map(({ doc }) => doc.id)
-          : tileIds;
-        hasServerAnswer = true;
-        if (changedIds.length === 0) return;
-        const documents = new Map(snapshot.docs.map((document) => [document.id, document]));
-        onTiles(changedIds.map((id) => documents.get(id)?.data() ?? { id, cards: {} }));
-      },
-      error: (error) => onError(toRequestError(error)),
-    },
-  );
+  const snapshots = watchQuerySnapshots<Tile>(createRectangleQuery(tileIds));
+  let isFirstAnswer = true;
+  return snapshots.subscribe((snapshot) => {
+    const changedIds = isFirstAnswer ? tileIds : snapshot.docChanges().map(({ doc }) => doc.id);
+    isFirstAnswer = false;
+    if (changedIds.length === 0) return;
+    const documents = new Map(snapshot.docs.map((document) => [document.id, document]));
+    onTiles(changedIds.map((id) => documents.get(id)?.data() ?? { id, cards: {} }));
+  }, onError);
 }
 
 export function watchOverview(): LiveQuery<TileOverview | null> {
-  return watchDocument(getDocument<TileOverview>(collectionPaths.tiles, OVERVIEW_TILE_ID));
+  return watchDocument<TileOverview>(collectionPaths.tiles, OVERVIEW_TILE_ID);
 }
 
 export function watchAppOffers(): LiveQuery<AppOffers | null> {
-  return watchDocument(getDocument<AppOffers>(collectionPaths.settings, 'offers'));
+  return watchDocument<AppOffers>(collectionPaths.settings, 'offers');
 }

@@ -1,5 +1,4 @@
 import { connectAuthEmulator } from 'firebase/auth';
-import { connectFirestoreEmulator } from 'firebase/firestore';
 import { connectFunctionsEmulator } from 'firebase/functions';
 
 import type { FirebaseClients } from '@/services/firebase/clients';
@@ -10,7 +9,13 @@ export const EMULATOR_OPTIONS = { apiKey: API_KEY, projectId: PROJECT_ID };
 export function connectToEmulators(clients: FirebaseClients, stack: Stack): FirebaseClients {
   // The SDK's warning is a banner that would cover the tab bar.
   connectAuthEmulator(clients.auth, stack.authUrl, { disableWarnings: true });
-  connectFirestoreEmulator(clients.firestore, stack.host, stack.ports.firestore);
   connectFunctionsEmulator(clients.functions, stack.host, stack.ports.functions);
-  return clients;
+  return {
+    ...clients,
+    createFirestore: async () => {
+      const client = await clients.createFirestore();
+      client.sdk.connectFirestoreEmulator(client.db, stack.host, stack.ports.firestore);
+      return client;
+    },
+  };
 }

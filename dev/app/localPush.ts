@@ -1,10 +1,9 @@
 import { randomUUID } from 'expo-crypto';
-import { deleteDoc, setDoc } from 'firebase/firestore';
 import { Platform } from 'react-native';
 import { z } from 'zod/v3';
 
 import { collectionPaths } from '@/lib/collectionPaths';
-import { getDocument, waitForWrite } from '@/services/firebase/documents';
+import { runWrite } from '@/services/firebase/documents';
 import { createPersistedStore } from '@/store/persistedStore';
 import type { PushMessage, PushReceiver, PushToken } from '@/types/push';
 
@@ -43,14 +42,19 @@ export function createLocalPush(standInsUrl: string): PushReceiver {
       const token = tokenStore.getState().token ?? randomUUID();
       tokenStore.setState({ token });
       connect(token);
-      const reference = getDocument<PushToken>(collectionPaths.pushTokens, token);
-      await waitForWrite(setDoc(reference, { userId, token, platform: Platform.OS }));
+      const pushToken: PushToken = { userId, token, platform: Platform.OS };
+      await runWrite(({ sdk, db }) =>
+        sdk.setDoc(sdk.doc(db, collectionPaths.pushTokens, token), pushToken),
+      );
     },
     async unregister() {
       const { token } = tokenStore.getState();
       tokenStore.setState({ token: null });
       disconnect();
-      if (token) await waitForWrite(deleteDoc(getDocument(collectionPaths.pushTokens, token)));
+      if (!token) return;
+      await runWrite(({ sdk, db }) =>
+        sdk.deleteDoc(sdk.doc(db, collectionPaths.pushTokens, token)),
+      );
     },
     onMessage(handler) {
       handlers.add(handler);

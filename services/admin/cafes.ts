@@ -1,19 +1,11 @@
-import { limit, orderBy, query, where } from 'firebase/firestore';
-
 import type { CallableInput, CallableResponse } from '@/lib/api/callables';
 import { collectionPaths } from '@/lib/collectionPaths';
 import type { CafeIndexEntry } from '@/types/cafeIndex';
 
 import { callFunction } from '../firebase/callFunction';
-import {
-  fetchDocuments,
-  fetchPage,
-  getCollection,
-  type Page,
-  type PageCursor,
-} from '../firebase/documents';
+import { fetchDocuments, fetchPage, type Page, type PageCursor } from '../firebase/documents';
 
-const PAGE_SIZE = 30;
+const INDEX_PAGE = { path: collectionPaths.cafeIndex, limit: 30 };
 const POSTCODE_PATTERN = /^\d{5}$/;
 
 /** Sorts after every character of a search key, which turns a range into a prefix match. */
@@ -21,20 +13,19 @@ const LAST_CHARACTER = '\uf8ff';
 
 /** Names that start with `searchKey` come first, then names that contain all its words. */
 async function fetchCafesByName(searchKey: string): Promise<CafeIndexEntry[]> {
-  const cafeIndex = query(
-    getCollection<CafeIndexEntry>(collectionPaths.cafeIndex),
-    limit(PAGE_SIZE),
-  );
   const words = searchKey.split(' ').sort((left, right) => right.length - left.length);
   const [prefixMatches, wordMatches] = await Promise.all([
-    fetchDocuments(
-      query(
-        cafeIndex,
-        where('nameKey', '>=', searchKey),
-        where('nameKey', '<', searchKey + LAST_CHARACTER),
-      ),
-    ),
-    fetchDocuments(query(cafeIndex, where('nameWords', 'array-contains', words[0]))),
+    fetchDocuments<CafeIndexEntry>({
+      ...INDEX_PAGE,
+      where: [
+        ['nameKey', '>=', searchKey],
+        ['nameKey', '<', searchKey + LAST_CHARACTER],
+      ],
+    }),
+    fetchDocuments<CafeIndexEntry>({
+      ...INDEX_PAGE,
+      where: [['nameWords', 'array-contains', words[0]]],
+    }),
   ]);
   const furtherMatches = wordMatches.filter(
     ({ nameKey }) =>
@@ -48,10 +39,9 @@ export async function fetchCafeIndexPage(
   searchKey: string,
   cursor: PageCursor | null,
 ): Promise<Page<CafeIndexEntry>> {
-  const cafeIndex = getCollection<CafeIndexEntry>(collectionPaths.cafeIndex);
-  if (searchKey === '') return fetchPage(query(cafeIndex, orderBy('nameKey')), PAGE_SIZE, cursor);
+  if (searchKey === '') return fetchPage({ ...INDEX_PAGE, orderBy: { nameKey: 'asc' } }, cursor);
   if (POSTCODE_PATTERN.test(searchKey)) {
-    return fetchPage(query(cafeIndex, where('postcode', '==', searchKey)), PAGE_SIZE, cursor);
+    return fetchPage({ ...INDEX_PAGE, where: [['postcode', '==', searchKey]] }, cursor);
   }
   return { items: await fetchCafesByName(searchKey), nextCursor: null };
 }

@@ -1,12 +1,10 @@
-import { limit, orderBy, query, where } from 'firebase/firestore';
-
 import type { OrderFilter } from '@/lib/admin/orderSearch';
 import type { CallableInput, CallableResponse } from '@/lib/api/callables';
 import { collectionPaths } from '@/lib/collectionPaths';
 import type { Order } from '@/types/order';
 
 import { callFunction } from '../firebase/callFunction';
-import { fetchPage, getCollection, type Page, type PageCursor } from '../firebase/documents';
+import { fetchPage, type Page, type PageCursor } from '../firebase/documents';
 import { type LiveQuery, watchDocuments } from '../firebase/liveQuery';
 
 const PAGE_SIZE = 20;
@@ -14,15 +12,12 @@ const MAX_OWED_REFUNDS = 100;
 
 /** The refunds that PayPal has not confirmed, those with the most failures first. */
 export function watchOwedRefunds(): LiveQuery<Order[]> {
-  return watchDocuments(
-    'owedRefunds',
-    query(
-      getCollection<Order>(collectionPaths.orders),
-      where('refund.state', '==', 'owed'),
-      orderBy('refund.failureCount', 'desc'),
-      limit(MAX_OWED_REFUNDS),
-    ),
-  );
+  return watchDocuments({
+    path: collectionPaths.orders,
+    where: [['refund.state', '==', 'owed']],
+    orderBy: { 'refund.failureCount': 'desc' },
+    limit: MAX_OWED_REFUNDS,
+  });
 }
 
 /** Newest first. */
@@ -30,12 +25,15 @@ export function fetchMatchingOrders(
   { field, values }: OrderFilter,
   cursor: PageCursor | null,
 ): Promise<Page<Order>> {
-  const matches = query(getCollection<Order>(collectionPaths.orders), where(field, 'in', values));
   // A unique field needs no sorting, which saves a composite index.
   const isUnique = field === 'id' || field === 'paymentRef';
   return fetchPage(
-    isUnique ? matches : query(matches, orderBy('createdAt', 'desc')),
-    PAGE_SIZE,
+    {
+      path: collectionPaths.orders,
+      where: [[field, 'in', values]],
+      orderBy: isUnique ? {} : { createdAt: 'desc' },
+      limit: PAGE_SIZE,
+    },
     cursor,
   );
 }

@@ -1,33 +1,25 @@
-import { query, where } from 'firebase/firestore';
-
 import type { CallableInput, CallableResponse } from '@/lib/api/callables';
 import { getBerlinInstant } from '@/lib/berlinTime';
 import { collectionPaths } from '@/lib/collectionPaths';
 import type { Ticket } from '@/types/order';
 
 import { callFunction } from '../firebase/callFunction';
-import { getCollection } from '../firebase/documents';
 import { type LiveQuery, watchDocuments } from '../firebase/liveQuery';
 
 /** Has no date filter, so that a ticket that is still active at midnight stays on the board. */
 export function watchActiveTickets(cafeId: string): LiveQuery<Ticket[]> {
-  const path = collectionPaths.tickets(cafeId);
-  return watchDocuments(
-    `${path}?active`,
-    query(getCollection<Ticket>(path), where('isActive', '==', true)),
-  );
+  return watchDocuments({
+    path: collectionPaths.tickets(cafeId),
+    where: [['isActive', '==', true]],
+  });
 }
 
 /** The tickets that were handed over since the start of the Berlin `date`. */
 export function watchCollectedTickets(cafeId: string, date: string): LiveQuery<Ticket[]> {
-  const path = collectionPaths.tickets(cafeId);
-  return watchDocuments(
-    `${path}?collectedSince=${date}`,
-    query(
-      getCollection<Ticket>(path),
-      where('statusTimes.collected', '>=', getBerlinInstant(date)),
-    ),
-  );
+  return watchDocuments({
+    path: collectionPaths.tickets(cafeId),
+    where: [['statusTimes.collected', '>=', getBerlinInstant(date)]],
+  });
 }
 
 /** The latest unanswered `advanceOrder` request, by order id. */

@@ -1,21 +1,10 @@
-import {
-  collection,
-  type CollectionReference,
-  doc,
-  type DocumentReference,
-  getDocFromServer,
-  getDocsFromServer,
-  limit,
-  type Query,
-  query,
-  type QueryDocumentSnapshot,
-  startAfter,
-} from 'firebase/firestore';
+import type { QueryDocumentSnapshot } from 'firebase/firestore';
 
 import { RequestError } from '@/lib/api/requestError';
 
-import { getFirebase } from './clients';
+import { type FirestoreClient, loadFirestore } from './clients';
 import { rethrowFirestoreError } from './firestoreError';
+import { type QuerySpec, toDocumentReference, toQuery } from './querySpec';
 
 const WRITE_TIMEOUT_MS = 10_000;
 
@@ -27,47 +16,50 @@ export interface Page<Item> {
   nextCursor: PageCursor | null;
 }
 
-export function getCollection<Data>(path: string): CollectionReference<Data> {
-  return collection(getFirebase().firestore, path) as CollectionReference<Data>;
+/** Loads the SDK and runs `operation`. A Firestore error rejects as a `RequestError`. */
+export function runOperation<Result>(
+  operation: (client: FirestoreClient) => Promise<Result>,
+): Promise<Result> {
+  return loadFirestore().then(operation).catch(rethrowFirestoreError);
 }
 
-export function getDocument<Data>(collectionPath: string, id: string): DocumentReference<Data> {
-  return doc(getCollection<Data>(collectionPath), id);
+/** Offline, a Firestore write never settles. This rejects with `unreachable` after a timeout. */
+export function runWrite(write: (client: FirestoreClient) => Promise<void>): Promise<void> {
+  return new Promise((resolve, reject) => {
+    const timer = setTimeout(() => reject(new RequestError('unreachable')), WRITE_TIMEOUT_MS);
+    void runOperation(write)
+      .then(resolve, reject)
+      .finally(() => clearTimeout(timer));
+  });
 }
 
 // Reads require a server answer: offline, the cache would report "no documents".
 
-export async function fetchDocument<Data>(
-  reference: DocumentReference<Data>,
-): Promise<Data | null> {
-  const snapshot = await getDocFromServer(reference).catch(rethrowFirestoreError);
+export async function fetchDocument<Data>(path: string, id: string): Promise<Data | null> {
+  const snapshot = await runOperation((client) =>
+    client.sdk.getDocFromServer(toDocumentReference<Data>(client, path, id)),
+  );
   return snapshot.data() ?? null;
 }
 
-export async function fetchDocuments<Data>(source: Query<Data>): Promise<Data[]> {
-  const snapshot = await getDocsFromServer(source).catch(rethrowFirestoreError);
-  return snapshot.docs.map((document) => document.data());
+export async function fetchDocuments<Data>(spec: QuerySpec): Promise<Data[]> {
+  const { docs } = await runOperation((client) =>
+    client.sdk.getDocsFromServer(toQuery<Data>(client, spec)),
+  );
+  return docs.map((document) => document.data());
 }
 
 export async function fetchPage<Data>(
-  source: Query<Data>,
-  pageSize: number,
+  spec: QuerySpec & { limit: number },
   cursor: PageCursor | null,
 ): Promise<Page<Data>> {
-  const constraints = cursor ? [startAfter(cursor), limit(pageSize)] : [limit(pageSize)];
-  const { docs } = await getDocsFromServer(query(source, ...constraints)).catch(
-    rethrowFirestoreError,
-  );
-  return { items: docs.map((document) => document.data()), nextCursor: docs[pageSize - 1] ?? null };
-}
-
-/** Offline, a Firestore write never settles. This rejects with `unreachable` after a timeout. */
-export function waitForWrite(write: Promise<void>): Promise<void> {
-  return new Promise((resolve, reject) => {
-    const timer = setTimeout(() => reject(new RequestError('unreachable')), WRITE_TIMEOUT_MS);
-    void write
-      .catch(rethrowFirestoreError)
-      .then(resolve, reject)
-      .finally(() => clearTimeout(timer));
+  const { docs } = await runOperation((client) => {
+    const { getDocsFromServer, query, startAfter } = client.sdk;
+    const firstPage = toQuery<Data>(client, spec);
+    return getDocsFromServer(cursor ? query(firstPage, startAfter(cursor)) : firstPage);
   });
+  return {
+    items: docs.map((document) => document.data()),
+    nextCursor: docs[spec.limit - 1] ?? null,
+  };
 }

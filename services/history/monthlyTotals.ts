@@ -1,33 +1,28 @@
-import { limit, orderBy, type Query, query, where } from 'firebase/firestore';
-
 import { collectionPaths } from '@/lib/collectionPaths';
 import { getPeriodStart } from '@/lib/history/spending';
 import type { MonthlyTotals } from '@/types/spending';
 
-import { fetchDocument, fetchDocuments, getCollection, getDocument } from '../firebase/documents';
+import { fetchDocument, fetchDocuments } from '../firebase/documents';
 import { type LiveQuery, watchDocuments } from '../firebase/liveQuery';
+import type { QuerySpec } from '../firebase/querySpec';
 
-function createTotalsQuery(userId: string): Query<MonthlyTotals> {
-  return query(
-    getCollection<MonthlyTotals>(collectionPaths.monthlyTotals(userId)),
-    orderBy('month'),
-  );
+function createTotalsQuery(userId: string): QuerySpec {
+  return { path: collectionPaths.monthlyTotals(userId), orderBy: { month: 'asc' } };
 }
 
 /** Watches the 12 months up to `lastMonth`. */
 export function watchPeriodTotals(userId: string, lastMonth: string): LiveQuery<MonthlyTotals[]> {
-  return watchDocuments(
-    `periodTotals/${userId}/${lastMonth}`,
-    query(
-      createTotalsQuery(userId),
-      where('month', '>=', getPeriodStart(lastMonth)),
-      where('month', '<=', lastMonth),
-    ),
-  );
+  return watchDocuments({
+    ...createTotalsQuery(userId),
+    where: [
+      ['month', '>=', getPeriodStart(lastMonth)],
+      ['month', '<=', lastMonth],
+    ],
+  });
 }
 
 export function fetchMonthTotals(userId: string, month: string): Promise<MonthlyTotals | null> {
-  return fetchDocument(getDocument<MonthlyTotals>(collectionPaths.monthlyTotals(userId), month));
+  return fetchDocument<MonthlyTotals>(collectionPaths.monthlyTotals(userId), month);
 }
 
 /** Reads one document per month in which the customer collected an order. */
@@ -36,6 +31,6 @@ export function fetchAllTotals(userId: string): Promise<MonthlyTotals[]> {
 }
 
 export async function fetchEarliestMonth(userId: string): Promise<string | null> {
-  const [totals] = await fetchDocuments(query(createTotalsQuery(userId), limit(1)));
+  const [totals] = await fetchDocuments<MonthlyTotals>({ ...createTotalsQuery(userId), limit: 1 });
   return totals?.month ?? null;
 }

@@ -1,15 +1,3 @@
-import {
-  and,
-  limit,
-  or,
-  orderBy,
-  type Query,
-  query,
-  type QueryFilterConstraint,
-  startAfter,
-  where,
-} from 'firebase/firestore';
-
 import { addMonths, getBerlinInstant } from '@/lib/berlinTime';
 import { collectionPaths } from '@/lib/collectionPaths';
 import {
@@ -20,36 +8,37 @@ import {
 } from '@/lib/history/historyFilter';
 import type { Order } from '@/types/order';
 
-import { fetchDocuments, getCollection } from '../firebase/documents';
+import { fetchDocuments } from '../firebase/documents';
 import { type LiveQuery, watchDocuments } from '../firebase/liveQuery';
+import type { Filter, QuerySpec } from '../firebase/querySpec';
 
 const EXPORT_PAGE_SIZE = 500;
 
 interface StatusQuery {
-  condition: QueryFilterConstraint;
+  filters: Filter[];
   /** Firestore requires each field with an inequality among them. `id` breaks ties. */
   sortFields: (keyof Order)[];
 }
 
 /** Matches refunded orders, and cancelled ones whose capture completed too late. */
-const HAS_REFUND = where('refund.state', 'in', ['owed', 'completed']);
-const IS_COLLECTED = where('status', '==', 'collected');
+const HAS_REFUND: Filter = ['refund.state', 'in', ['owed', 'completed']];
+const IS_COLLECTED: Filter = ['status', '==', 'collected'];
 
 const STATUS_QUERIES: Record<StatusFilter, StatusQuery> = {
   // An inactive order with the status `ready` was not collected.
   all: {
-    condition: or(where('status', 'in', ['collected', 'ready']), HAS_REFUND),
+    filters: [{ anyOf: [['status', 'in', ['collected', 'ready']], HAS_REFUND] }],
     sortFields: ['pickupAt', 'id'],
   },
-  collected: { condition: IS_COLLECTED, sortFields: ['pickupAt', 'id'] },
-  cancelled: { condition: where('status', '==', 'cancelled'), sortFields: ['pickupAt', 'id'] },
+  collected: { filters: [IS_COLLECTED], sortFields: ['pickupAt', 'id'] },
+  cancelled: { filters: [['status', '==', 'cancelled']], sortFields: ['pickupAt', 'id'] },
   // A refund issued inside PayPal can raise `refundedCents` without setting `refund`.
   refunded: {
-    condition: or(HAS_REFUND, where('refundedCents', '>', 0)),
+    filters: [{ anyOf: [HAS_REFUND, ['refundedCents', '>', 0]] }],
     sortFields: ['pickupAt', 'refundedCents', 'id'],
   },
   discounted: {
-    condition: and(IS_COLLECTED, where('discountCents', '>', 0)),
+    filters: [IS_COLLECTED, ['discountCents', '>', 0]],
     sortFields: ['pickupAt', 'discountCents', 'id'],
   },
 };
@@ -60,24 +49,22 @@ function createPageQuery(
   { status, cafeId, month }: HistoryFilter,
   pageSize: number,
   cursor?: Order,
-): Query<Order> {
-  const { condition, sortFields } = STATUS_QUERIES[status];
-  const conditions = [where('customerId', '==', userId), where('isActive', '==', false), condition];
-  if (cafeId) conditions.push(where('cafeId', '==', cafeId));
-  if (month) conditions.push(where('pickupAt', '<', getBerlinInstant(`${addMonths(month, 1)}-01`)));
-  const firstPage = query(
-    getCollection<Order>(collectionPaths.orders),
-    and(...conditions),
-    ...sortFields.map((field) => orderBy(field, 'desc')),
-    limit(pageSize),
-  );
-  if (!cursor) return firstPage;
-  return query(firstPage, startAfter(...sortFields.map((field) => cursor[field])));
+): QuerySpec {
+  const { filters, sortFields } = STATUS_QUERIES[status];
+  const where: Filter[] = [['customerId', '==', userId], ['isActive', '==', false], ...filters];
+  if (cafeId) where.push(['cafeId', '==', cafeId]);
+  if (month) where.push(['pickupAt', '<', getBerlinInstant(`${addMonths(month, 1)}-01`)]);
+  return {
+    path: collectionPaths.orders,
+    where,
+    orderBy: Object.fromEntries(sortFields.map((field) => [field, 'desc'])),
+    startAfter: cursor && sortFields.map((field) => cursor[field]),
+    limit: pageSize,
+  };
 }
 
 export function watchFirstOrderPage(userId: string, filter: HistoryFilter): LiveQuery<Order[]> {
-  const key = ['pastOrders', userId, filter.status, filter.cafeId, filter.month].join('/');
-  return watchDocuments(key, createPageQuery(userId, filter, HISTORY_PAGE_SIZE));
+  return watchDocuments(createPageQuery(userId, filter, HISTORY_PAGE_SIZE));
 }
 
 export function fetchOrderPage(
