@@ -6,12 +6,9 @@ import type { ListedCafe } from '@/lib/discover/cafeList';
 import { layout } from '@/theme/layout';
 
 import { Divider } from '../ui/Divider';
-import { SheetBackground } from '../ui/sheet/SheetParts';
-import { useBottomSheetLibrary } from '../ui/sheet/useBottomSheetLibrary';
 import { CafeRow } from './CafeRow';
-import { DraggableSheet } from './DraggableSheet';
-import { LIST_DRAGS_SHEET } from './platformSettings';
-import { SheetToggle, SheetToggleContext } from './SheetToggle';
+import { CafeSheet } from './CafeSheet';
+import type { ScrollableList } from './cafeSheetProps';
 import type { DiscoverLayout } from './useDiscoverLayout';
 
 interface CafePanelProps {
@@ -22,8 +19,6 @@ interface CafePanelProps {
   fallback: ReactElement;
   /** The list scrolls to its top when this changes. */
   scrollResetKey: string;
-  /** While true, the sheet library is not requested, so that it cannot delay the first list. */
-  isLoading: boolean;
   bottomInset: number;
   screenLayout: DiscoverLayout;
   onOpenCafe: (cafeId: string) => void;
@@ -36,11 +31,8 @@ export function CafePanel({
   onOpenCafe,
   ...props
 }: CafePanelProps): ReactNode {
-  const { isWide, sheetHeights, sheetPosition, setSheetPosition } = screenLayout;
-  const library = useBottomSheetLibrary(!isWide && !props.isLoading);
-
-  const listRef = useRef<Pick<FlatList, 'scrollToOffset'>>(null);
-  const setList = (list: Pick<FlatList, 'scrollToOffset'> | null): void => {
+  const listRef = useRef<ScrollableList>(null);
+  const setList = (list: ScrollableList | null): void => {
     listRef.current = list;
   };
   useEffect(() => {
@@ -59,7 +51,7 @@ export function CafePanel({
     contentContainerStyle: { paddingHorizontal: layout.gutter, paddingBottom: props.bottomInset },
   } satisfies FlatListProps<ListedCafe>;
 
-  if (isWide) {
+  if (screenLayout.isWide) {
     return (
       <View
         style={[styles.panel, { top: screenLayout.contentTop, width: screenLayout.panelWidth }]}
@@ -69,29 +61,7 @@ export function CafePanel({
     );
   }
 
-  if (!library) {
-    return (
-      <View style={[styles.panel, { right: 0, height: sheetHeights[sheetPosition] }]}>
-        <SheetBackground />
-        <SheetToggleContext value={{ position: sheetPosition, moveSheet: setSheetPosition }}>
-          <SheetToggle />
-        </SheetToggleContext>
-        <FlatList ref={setList} {...listProps} />
-      </View>
-    );
-  }
-
-  // The library lays the list out for the full sheet, whatever its position.
-  const hiddenHeight = LIST_DRAGS_SHEET ? 0 : sheetHeights.full - sheetHeights[sheetPosition];
-  return (
-    <DraggableSheet library={library} screenLayout={screenLayout}>
-      <library.BottomSheetFlatList
-        ref={setList}
-        {...listProps}
-        style={{ marginBottom: hiddenHeight }}
-      />
-    </DraggableSheet>
-  );
+  return <CafeSheet screenLayout={screenLayout} listProps={listProps} listRef={setList} />;
 }
 
 const styles = StyleSheet.create({

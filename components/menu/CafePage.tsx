@@ -26,7 +26,7 @@ import { AvailabilityBanner } from './AvailabilityBanner';
 import { CafeHero } from './CafeHero';
 import { CafeInfoCard } from './CafeInfoCard';
 import { CategoryChips } from './CategoryChips';
-import { ListLayoutGuard } from './ListLayoutGuard';
+import { ListLayoutGuard } from '../ui/ListLayoutGuard';
 import { MenuItemRow } from './MenuItemRow';
 import { OfferList } from './OfferList';
 import { type MenuRow, useMenuScroll } from './useMenuScroll';

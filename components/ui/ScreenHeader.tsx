@@ -17,7 +17,7 @@ export interface ScreenHeaderProps {
   actions?: ReactNode;
 }
 
-export function BackButton(): ReactNode {
+function BackButton(): ReactNode {
   const { t } = useLocale();
   return <IconButton icon="chevron-back" label={t('common.back')} onPress={useGoBack()} />;
 }

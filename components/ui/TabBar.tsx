@@ -1,6 +1,6 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { colors, toneFills } from '@/theme/colors';
 import { layout, radii, shadows, spacing } from '@/theme/layout';
@@ -9,10 +9,19 @@ import { Gradient } from './Gradient';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
+const NARROW_WINDOW_WIDTH = 360;
+
 /** The floating capsule. Screens keep clear of it through `useBottomInset`. */
 export function TabBar({ state, descriptors, navigation, insets }: BottomTabBarProps): ReactNode {
+  const isNarrow = useWindowDimensions().width < NARROW_WINDOW_WIDTH;
   return (
-    <View style={[styles.container, { paddingBottom: Math.max(insets.bottom, spacing.md) }]}>
+    <View
+      style={[
+        styles.container,
+        isNarrow && styles.narrowContainer,
+        { paddingBottom: Math.max(insets.bottom, spacing.md) },
+      ]}
+    >
       <Gradient colors={[colors.pageTransparent, colors.page]} direction="vertical" />
       <View role="tablist" style={styles.capsule}>
         {state.routes.map((route, index) => {
@@ -46,7 +55,7 @@ export function TabBar({ state, descriptors, navigation, insets }: BottomTabBarP
                 color={color}
                 numberOfLines={1}
                 maxFontSizeMultiplier={1.1}
-                style={styles.label}
+                style={[styles.label, isNarrow && styles.narrowLabel]}
               >
                 {title}
               </Text>
@@ -68,6 +77,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.md,
     pointerEvents: 'box-none',
   },
+  narrowContainer: { paddingHorizontal: spacing.sm },
   capsule: {
     flexDirection: 'row',
     width: '100%',
@@ -97,4 +107,5 @@ const styles = StyleSheet.create({
   },
   focusedIcon: { backgroundColor: toneFills.accent },
   label: { fontSize: 11, lineHeight: 14 },
+  narrowLabel: { fontSize: 10 },
 });

@@ -99,7 +99,6 @@ export function DiscoverScreen(): ReactNode {
             </View>
           }
           scrollResetKey={focus?.kind === 'device' ? 'device' : `${camera.lat},${camera.lng}`}
-          isLoading={list.nearbyCafes.length === 0 && !discover.counts.data}
           bottomInset={bottomInset + (cart ? CART_BAR_HEIGHT : 0)}
           screenLayout={screenLayout}
           onOpenCafe={openCafe}

@@ -1,27 +1,21 @@
 import { type ComponentRef, type ReactNode, useMemo, useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
+import {
+  BottomSheet,
+  BottomSheetFlatList,
+  GestureHandlerRootView,
+} from '../ui/sheet/bottomSheetLibrary';
 import { SheetBackground } from '../ui/sheet/SheetParts';
-import type { BottomSheetLibrary } from '../ui/sheet/useBottomSheetLibrary';
-import { LIST_DRAGS_SHEET, SHEET_CONTAINER_STYLE } from './platformSettings';
+import type { CafeSheetProps } from './cafeSheetProps';
 import { SheetToggle, SheetToggleContext } from './SheetToggle';
-import { type DiscoverLayout, SHEET_POSITIONS, type SheetPosition } from './useDiscoverLayout';
+import { SHEET_POSITIONS, type SheetPosition } from './useDiscoverLayout';
 
-interface DraggableSheetProps {
-  library: BottomSheetLibrary;
-  screenLayout: DiscoverLayout;
-  children: ReactNode;
-}
-
-export function DraggableSheet({
-  library,
-  screenLayout,
-  children,
-}: DraggableSheetProps): ReactNode {
+export function CafeSheet({ screenLayout, listProps, listRef }: CafeSheetProps): ReactNode {
   const { sheetPosition, setSheetPosition } = screenLayout;
   const { low, half, full } = screenLayout.sheetHeights;
   const snapPoints = useMemo(() => [low, half, full], [low, half, full]);
-  const sheetRef = useRef<ComponentRef<BottomSheetLibrary['BottomSheet']>>(null);
+  const sheetRef = useRef<ComponentRef<typeof BottomSheet>>(null);
   // The sheet owns its position. Feeding `onChange` back into `index` can make it oscillate.
   const [initialIndex] = useState(SHEET_POSITIONS.indexOf(sheetPosition));
 
@@ -31,8 +25,8 @@ export function DraggableSheet({
 
   return (
     <SheetToggleContext value={{ position: sheetPosition, moveSheet }}>
-      <library.GestureHandlerRootView style={styles.root}>
-        <library.BottomSheet
+      <GestureHandlerRootView style={styles.root}>
+        <BottomSheet
           ref={sheetRef}
           accessible={false}
           accessibilityRole="none"
@@ -41,16 +35,14 @@ export function DraggableSheet({
           snapPoints={snapPoints}
           animateOnMount={false}
           enableDynamicSizing={false}
-          enableContentPanningGesture={LIST_DRAGS_SHEET}
-          containerStyle={SHEET_CONTAINER_STYLE}
           backgroundComponent={SheetBackground}
           handleComponent={SheetToggle}
           onAnimate={(_fromIndex, toIndex) => reportIndex(toIndex)}
           onChange={reportIndex}
         >
-          {children}
-        </library.BottomSheet>
-      </library.GestureHandlerRootView>
+          <BottomSheetFlatList ref={listRef} {...listProps} />
+        </BottomSheet>
+      </GestureHandlerRootView>
     </SheetToggleContext>
   );
 }
