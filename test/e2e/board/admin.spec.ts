@@ -4,7 +4,9 @@ import { OPERATOR } from '@/test/support/orderFlow';
 import type { TestUser } from '@/test/support/seeder';
 
 import { expect, test } from '../support/fixtures';
-import { createCollectedOrder, createPaidOrder, getRefundedCents, pressButton } from './boardSteps';
+import { createCollectedOrder, createPaidOrder } from '../support/orders';
+import { pressButton } from '../support/locators';
+import { getRefundedCents } from './boardSteps';
 
 const FEBRUARY_THIRD = Date.parse('2027-02-03T10:00:00+01:00');
 

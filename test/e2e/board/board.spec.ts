@@ -4,16 +4,9 @@ import { buildOrderRequest, CUSTOMER, toInstant } from '@/test/support/orderFlow
 import type { TestUser } from '@/test/support/seeder';
 
 import { expect, test } from '../support/fixtures';
-import {
-  createCollectedOrder,
-  createPaidOrder,
-  createReadyOrder,
-  getRefundedCents,
-  getTickets,
-  pressButton,
-  readStatus,
-  TABLET,
-} from './boardSteps';
+import { createCollectedOrder, createPaidOrder, createReadyOrder } from '../support/orders';
+import { pressButton } from '../support/locators';
+import { getRefundedCents, getTickets, readStatus, TABLET } from './boardSteps';
 
 /** Longer than the chime's interval. */
 const CHIME_WAIT_MS = 5000;
@@ -46,16 +39,16 @@ test('paid orders are listed by pickup time, and unpaid ones not at all', async 
   server,
   openApp,
 }) => {
-  await createPaidOrder(server, '09:00');
-  await createPaidOrder(server, '08:30');
+  await createPaidOrder(server, { pickupAt: toInstant('09:00') });
+  await createPaidOrder(server, { pickupAt: toInstant('08:30') });
   await server.call(CUSTOMER, 'placeOrder', buildOrderRequest({ pickupAt: toInstant('08:45') }));
   const board = await openApp(operator, '/board', TABLET);
   await expect(getTickets(board, 'Paid')).toHaveText([/^08:30/, /^09:00/]);
 });
 
 test('two new orders ring until both are seen', async ({ server, openApp }) => {
-  await createPaidOrder(server, '08:30');
-  await createPaidOrder(server, '09:00');
+  await createPaidOrder(server, { pickupAt: toInstant('08:30') });
+  await createPaidOrder(server, { pickupAt: toInstant('09:00') });
   const board = await openApp(operator, '/board', TABLET);
 
   await board.getByText('08:30', { exact: true }).click();
@@ -121,7 +114,7 @@ test('at midnight the collected column empties and active tickets stay', async (
   setTime,
 }) => {
   await createCollectedOrder(server);
-  await createReadyOrder(server, '17:55');
+  await createReadyOrder(server, { pickupAt: toInstant('17:55') });
   await setTime(toInstant('23:55'));
   const board = await openApp(operator, '/board', TABLET);
   await expect(getTickets(board, 'Collected')).toHaveCount(1);
@@ -170,5 +163,7 @@ test('"Busy" blocks the near pickup times', async ({ server, openApp }) => {
   await pressButton(board, 'Busy?');
   await board.getByRole('button', { name: /^60 minutes/ }).click();
   await expect(board.getByRole('button', { name: /^Busy until 09:0/ })).toBeVisible();
-  await expect(createPaidOrder(server, '08:55')).rejects.toMatchObject({ reason: 'slot_invalid' });
+  await expect(createPaidOrder(server, { pickupAt: toInstant('08:55') })).rejects.toMatchObject({
+    reason: 'slot_invalid',
+  });
 });

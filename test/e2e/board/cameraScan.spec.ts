@@ -2,7 +2,9 @@ import { getLaunchOptions } from '@/test/emulator/chromium';
 import { getRunPath } from '@/test/emulator/environment';
 
 import { expect, test } from '../support/fixtures';
-import { createReadyOrder, pressButton, readStatus } from './boardSteps';
+import { createReadyOrder } from '../support/orders';
+import { pressButton } from '../support/locators';
+import { readStatus } from './boardSteps';
 
 /** Chromium plays a single JPEG with this extension as the camera's video. */
 const CAMERA_FRAME_PATH = getRunPath('camera-frame.mjpeg');

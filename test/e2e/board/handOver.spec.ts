@@ -1,16 +1,9 @@
 import { toInstant } from '@/test/support/orderFlow';
 
 import { expect, test } from '../support/fixtures';
-import {
-  createCollectedOrder,
-  createPaidOrder,
-  createReadyOrder,
-  enterCode,
-  getTickets,
-  pressButton,
-  readStatus,
-  TABLET,
-} from './boardSteps';
+import { createCollectedOrder, createPaidOrder, createReadyOrder } from '../support/orders';
+import { pressButton } from '../support/locators';
+import { enterCode, getTickets, readStatus, TABLET } from './boardSteps';
 
 test('acceptance 8: the short code collects the order, and the customer is notified and can rate', async ({
   server,
@@ -81,8 +74,8 @@ test.describe('at the counter', () => {
     openApp,
   }) => {
     const { operator } = await server.createCafe();
-    await createReadyOrder(server, '08:30');
-    const otherOrder = await createReadyOrder(server, '08:45');
+    await createReadyOrder(server, { pickupAt: toInstant('08:30') });
+    const otherOrder = await createReadyOrder(server, { pickupAt: toInstant('08:45') });
     const board = await openApp(operator, '/board', TABLET);
     await pressButton(board, 'Hand over: Mia, 08:30');
     await enterCode(board, otherOrder.pickupCode);

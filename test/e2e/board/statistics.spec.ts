@@ -7,7 +7,7 @@ import { buildOrder, DEFAULT_NOW } from '@/test/support/builders';
 import type { TestUser } from '@/test/support/seeder';
 
 import { expect, test } from '../support/fixtures';
-import { pressButton } from './boardSteps';
+import { pressButton } from '../support/locators';
 
 let operator: TestUser;
 

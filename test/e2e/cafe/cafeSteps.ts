@@ -1,13 +1,6 @@
 import type { Page } from '@playwright/test';
 
-import { getButton } from '../ordering/orderingSteps';
-
-/** `texts` maps each field's label to the text to type. */
-export async function fillFields(page: Page, texts: Record<string, string>) {
-  for (const [name, text] of Object.entries(texts)) {
-    await page.getByRole('textbox', { name, exact: true }).fill(text);
-  }
-}
+import { fillFields, getButton } from '../support/locators';
 
 /** Completes the first two steps of the first run, starting on the empty board. */
 export async function enterAddressAndHours(page: Page) {

@@ -1,6 +1,6 @@
-import { getButton } from '../ordering/orderingSteps';
+import { fillFields, getButton } from '../support/locators';
 import { expect, test } from '../support/fixtures';
-import { enterAddressAndHours, fillFields } from './cafeSteps';
+import { enterAddressAndHours } from './cafeSteps';
 
 test('acceptance 2: a new café with hours and two items gets a pin for a nearby customer', async ({
   server,

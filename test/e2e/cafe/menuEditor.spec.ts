@@ -1,9 +1,8 @@
 import { getSelectedOptions } from '@/lib/orderLines';
 import { buildMenuItem } from '@/test/support/builders';
 
-import { getButton } from '../ordering/orderingSteps';
+import { fillFields, getButton } from '../support/locators';
 import { expect, test } from '../support/fixtures';
-import { fillFields } from './cafeSteps';
 
 test('Small, Medium and Large keep their order after an edit', async ({ server, openApp }) => {
   const { operator } = await server.createCafe();

@@ -1,6 +1,6 @@
-import { fillCart, getButton, getVisibleText } from '../ordering/orderingSteps';
+import { fillFields, getButton, getVisibleText } from '../support/locators';
+import { fillCart } from '../ordering/orderingSteps';
 import { expect, test } from '../support/fixtures';
-import { fillFields } from './cafeSteps';
 
 test('a promotion from the form applies at checkout', async ({ server, openApp }) => {
   const { operator } = await server.createCafe();
