@@ -2,16 +2,19 @@ import type { ReactNode } from 'react';
 import { useFieldArray, useFormContext, useWatch } from 'react-hook-form';
 
 import { MAX_HOURS_EXCEPTIONS } from '@/lib/api/cafes';
+import { countDays } from '@/lib/dateRange';
+import { exceedsExceptionLimit } from '@/lib/hours/exceptionRanges';
 import { createNextException, type HoursValues } from '@/lib/hours/hoursForm';
 import { useLocale } from '@/locales/useLocale';
 
 import { FormSegmentedControl } from '../editor/FormControls';
-import { FormDateField } from '../editor/FormDateField';
+import { FormDateRange } from '../editor/FormDateRange';
+import { Banner } from '../ui/Banner';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { IconButton } from '../ui/IconButton';
 import { Section } from '../ui/Section';
-import { Column, Row } from '../ui/Stack';
+import { Row } from '../ui/Stack';
 import { Text } from '../ui/Text';
 import { WindowRows } from './WindowRows';
 
@@ -25,15 +28,16 @@ function ExceptionCard({ index, today, onRemove }: ExceptionCardProps): ReactNod
   const { t } = useLocale();
   const { control } = useFormContext<HoursValues>();
   const path = `exceptions.${index}` as const;
-  const isOpen = useWatch({ control, name: `${path}.isOpen` });
-  const name = t('cafeHours.exceptionDate', { number: index + 1 });
+  const range = useWatch({ control, name: path });
+  const dayCount = countDays(range);
+  const name = t('cafeHours.exceptionName', { number: index + 1 });
 
   return (
-    <Card>
-      <Row align="flex-start">
-        <Column grow>
-          <FormDateField name={`${path}.date`} label={name} hideLabel minDate={today} />
-        </Column>
+    <Card role="group" aria-label={name}>
+      <Row>
+        <Text variant="rowTitle" grow>
+          {dayCount > 0 ? t('editor.dayCount', { count: dayCount }) : name}
+        </Text>
         <IconButton
           plain
           icon="trash-outline"
@@ -42,6 +46,7 @@ function ExceptionCard({ index, today, onRemove }: ExceptionCardProps): ReactNod
           onPress={onRemove}
         />
       </Row>
+      <FormDateRange prefix={`${path}.`} minDate={today} />
       <FormSegmentedControl
         name={`${path}.isOpen`}
         label={t('cafeHours.openSwitch', { day: name })}
@@ -50,15 +55,16 @@ function ExceptionCard({ index, today, onRemove }: ExceptionCardProps): ReactNod
           { value: true, label: t('cafeHours.open') },
         ]}
       />
-      {isOpen && <WindowRows path={`${path}.windows`} dayName={name} />}
+      {range.isOpen && <WindowRows path={`${path}.windows`} dayName={name} />}
     </Card>
   );
 }
 
 export function ExceptionsSection({ today }: { today: string }): ReactNode {
   const { t } = useLocale();
-  const { control, getValues } = useFormContext<HoursValues>();
+  const { control } = useFormContext<HoursValues>();
   const { fields, append, remove } = useFieldArray({ control, name: 'exceptions' });
+  const ranges = useWatch({ control, name: 'exceptions' });
   return (
     <Section title={t('cafeHours.exceptions')}>
       <Text variant="support" color="muted">
@@ -67,13 +73,19 @@ export function ExceptionsSection({ today }: { today: string }): ReactNode {
       {fields.map(({ id }, index) => (
         <ExceptionCard key={id} index={index} today={today} onRemove={() => remove(index)} />
       ))}
+      {exceedsExceptionLimit(ranges) && (
+        <Banner
+          tone="danger"
+          message={t('cafeHours.tooManyExceptions', { maxCount: MAX_HOURS_EXCEPTIONS })}
+        />
+      )}
       <Button
         size="small"
         variant="secondary"
         icon="calendar-outline"
         label={t('cafeHours.addException')}
         disabled={fields.length >= MAX_HOURS_EXCEPTIONS}
-        onPress={() => append(createNextException(getValues('exceptions'), today))}
+        onPress={() => append(createNextException(ranges, today))}
       />
     </Section>
   );

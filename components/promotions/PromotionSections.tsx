@@ -1,20 +1,19 @@
 import type { ReactNode } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
-import { StyleSheet } from 'react-native';
 
 import { MAX_USES_PER_CUSTOMER } from '@/lib/api/promotions';
-import { countDays, type PromotionValues } from '@/lib/promotionEditor/promotionForm';
+import { countDays } from '@/lib/dateRange';
+import type { PromotionValues } from '@/lib/promotionEditor/promotionForm';
 import { useLocale } from '@/locales/useLocale';
 import { discountSchema } from '@/types/promotion';
 
 import { FormSegmentedControl, FormStepperRow, FormSwitchRow } from '../editor/FormControls';
-import { FormDateField } from '../editor/FormDateField';
+import { FormDateRange } from '../editor/FormDateRange';
 import { UnitLabel } from '../editor/UnitLabel';
 import { Card } from '../ui/Card';
 import { FormTextField } from '../ui/form/FormTextField';
 import { ListGroup } from '../ui/ListGroup';
 import { Section } from '../ui/Section';
-import { Column, Row } from '../ui/Stack';
 import { Text } from '../ui/Text';
 
 export function DiscountSection(): ReactNode {
@@ -83,23 +82,16 @@ export function PeriodSection(): ReactNode {
   const { t } = useLocale();
   const { control } = useFormContext<PromotionValues>();
   const [startsAt, endsAt] = useWatch({ control, name: ['startsAt', 'endsAt'] });
-  const dayCount = countDays(startsAt, endsAt);
-  const duration = dayCount !== null && (
+  const dayCount = countDays({ startsAt, endsAt });
+  const duration = dayCount > 0 && (
     <Text variant="badge" color="accent">
-      {t('promotionEditor.duration', { count: dayCount })}
+      {t('editor.dayCount', { count: dayCount })}
     </Text>
   );
   return (
     <Section title={t('promotionEditor.period')} trailing={duration}>
       <Card>
-        <Row wrap align="flex-start">
-          <Column style={styles.date}>
-            <FormDateField name="startsAt" label={t('promotionEditor.startsAt')} />
-          </Column>
-          <Column style={styles.date}>
-            <FormDateField name="endsAt" label={t('promotionEditor.endsAt')} minDate={startsAt} />
-          </Column>
-        </Row>
+        <FormDateRange />
       </Card>
       <ListGroup>
         <FormSwitchRow
@@ -136,5 +128,3 @@ export function LimitsSection(): ReactNode {
     </Section>
   );
 }
-
-const styles = StyleSheet.create({ date: { flexGrow: 1, flexBasis: 150 } });

@@ -2,7 +2,8 @@ import { z } from 'zod/v3';
 
 import { type Cafe, type HolidayPolicy, holidayPolicySchema, type TimeWindow } from '@/types/cafe';
 
-import { hoursExceptionsSchema } from '../api/cafes';
+import type { DateRange } from '../dateRange';
+import { exceptionRangesSchema, groupIntoRanges } from './exceptionRanges';
 import { addDays } from '../berlinTime';
 import { hasHours } from '../cafe/setup';
 import { getOpenRanges, type MinuteRange } from '../openingHours';
@@ -26,7 +27,7 @@ interface DayValues {
 export interface HoursValues {
   /** Seven entries, Monday first. */
   days: DayValues[];
-  exceptions: (DayValues & { date: string })[];
+  exceptions: (DayValues & DateRange)[];
   holidayPolicy: HolidayPolicy;
 }
 
@@ -47,13 +48,13 @@ export const hoursFormSchema = z
   .custom<HoursValues>()
   .transform(({ days, exceptions, holidayPolicy }) => ({
     days: days.map((day) => ({ windows: getOpenWindows(day) })),
-    exceptions: exceptions.map((day) => ({ date: day.date, windows: getOpenWindows(day) })),
+    exceptions: exceptions.map((range) => ({ ...range, windows: getOpenWindows(range) })),
     holidayPolicy,
   }))
   .pipe(
     z.object({
       days: daysSchema,
-      exceptions: hoursExceptionsSchema,
+      exceptions: exceptionRangesSchema,
       holidayPolicy: holidayPolicySchema,
     }),
   )
@@ -74,23 +75,25 @@ function createDayValues(windows: readonly TimeWindow[]): DayValues {
 }
 
 export function createHoursValues(cafe: Cafe, today: string): HoursValues {
+  const ranges = groupIntoRanges(filterCurrentExceptions(cafe.hoursExceptions, today));
   return {
     days: groupByWeekday(hasHours(cafe) ? cafe.openingHours : SUGGESTED_HOURS).map(createDayValues),
-    exceptions: filterCurrentExceptions(cafe.hoursExceptions, today).map(({ date, windows }) => ({
-      date,
-      ...createDayValues(windows),
-    })),
+    exceptions: ranges.map((range) => ({ ...range, ...createDayValues(range.windows) })),
     holidayPolicy: cafe.holidayPolicy,
   };
 }
 
-/** Returns a closed day after the last listed date, so repeated taps cover a longer closure. */
+/** Returns a closed day after the last listed date. */
 export function createNextException(
   exceptions: HoursValues['exceptions'],
   today: string,
 ): HoursValues['exceptions'][number] {
-  const lastDate = exceptions.reduce((latest, { date }) => (date > latest ? date : latest), today);
-  return { date: addDays(lastDate, 1), ...createDayValues([]) };
+  const lastDate = exceptions.reduce(
+    (latest, { endsAt }) => (endsAt > latest ? endsAt : latest),
+    today,
+  );
+  const date = addDays(lastDate, 1);
+  return { startsAt: date, endsAt: date, ...createDayValues([]) };
 }
 
 /** Returns the closing time of a typed window that ends after midnight, and otherwise null. */

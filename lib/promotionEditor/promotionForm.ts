@@ -4,7 +4,7 @@ import type { Discount, Promotion } from '@/types/promotion';
 import type { Language } from '@/types/user';
 
 import { isValidDiscount, promotionRequests, type PromotionScope } from '../api/promotions';
-import { addDays, DAY_MS } from '../berlinTime';
+import { addDays } from '../berlinTime';
 import { formatPriceInput } from '../menuEditor/priceInput';
 import { parseEuros } from '../money';
 
@@ -85,10 +85,4 @@ export function toPromotionValues(promotion: Promotion, language: Language): Pro
     maxUsesPerCustomer: promotion.maxUsesPerCustomer ?? 1,
     budgetCents: budgetCents === null ? '' : formatPriceInput(budgetCents, language),
   };
-}
-
-/** Counts both ends. Returns null for an incomplete or reversed range. */
-export function countDays(startsAt: string, endsAt: string): number | null {
-  const dayCount = (Date.parse(endsAt) - Date.parse(startsAt)) / DAY_MS + 1;
-  return dayCount >= 1 ? dayCount : null;
 }

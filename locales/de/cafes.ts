@@ -6,6 +6,10 @@ import { menuEditorTexts } from './menuEditor';
 export const cafeTexts: typeof englishTexts = {
   ...menuEditorTexts,
   editor: {
+    firstDay: 'Erster Tag',
+    lastDay: 'Letzter Tag',
+    dayCount_one: '1 Tag',
+    dayCount_other: '{{count}} Tage',
     invalidFields: 'Prüfe die rot markierten Felder.',
     paidOrdersTitle: 'Bezahlte Bestellungen sind betroffen',
     saveAnyway: 'Trotzdem speichern',
@@ -119,9 +123,12 @@ export const cafeTexts: typeof englishTexts = {
     holidayPolicy: { as_usual: 'Wie immer', as_sunday: 'Wie sonntags', closed: 'Geschlossen' },
     nextHoliday: 'Der nächste in deinem Bundesland: {{date}}',
     exceptions: 'Besondere Tage',
-    exceptionsHint: 'Einen Tag zu oder länger offen? Ein Datum geht vor Woche und Feiertag.',
-    exceptionDate: 'Besonderer Tag {{number}}',
-    addException: 'Datum hinzufügen',
+    exceptionsHint:
+      'Betriebsferien, ein Ruhetag oder länger offen? Diese Tage gehen vor Woche und Feiertag.',
+    exceptionName: 'Zeitraum {{number}}',
+    addException: 'Tag oder Zeitraum hinzufügen',
+    tooManyExceptions:
+      'Es passen bis zu {{maxCount}} besondere Tage. Schalte für eine längere Pause die Bestellungen aus.',
     saved: 'Öffnungszeiten gespeichert',
   },
 };
@@ -141,7 +148,7 @@ export const cafeErrors: Record<CafeErrorReason, string> = {
   hours_empty_window: 'Beginn und Ende sind gleich. Für ganztägig gib 0 bis 24 ein.',
   hours_overlap: 'Diese Zeit überschneidet sich mit einer anderen an diesem Tag.',
   hours_overlap_overnight: 'Diese Zeit überschneidet sich mit der Nacht davor.',
-  exception_date_repeated: 'Dieses Datum steht schon in der Liste.',
+  exception_date_repeated: 'Einer dieser Tage steht schon in der Liste.',
   orders_outside_hours:
     'Bezahlte Bestellungen mit Abholung außerhalb der neuen Zeiten: {{orderCount}}. Gib sie trotzdem aus oder lehne sie ab, damit sie erstattet werden.',
   price_missing: 'Gib einen Preis ein.',

@@ -5,6 +5,10 @@ import { menuEditorTexts } from './menuEditor';
 export const cafeTexts = {
   ...menuEditorTexts,
   editor: {
+    firstDay: 'First day',
+    lastDay: 'Last day',
+    dayCount_one: '1 day',
+    dayCount_other: '{{count}} days',
     invalidFields: 'Check the fields marked in red.',
     paidOrdersTitle: 'Paid orders are affected',
     saveAnyway: 'Save anyway',
@@ -114,9 +118,12 @@ export const cafeTexts = {
     holidayPolicy: { as_usual: 'As usual', as_sunday: 'As on Sunday', closed: 'Closed' },
     nextHoliday: 'The next one in your state is on {{date}}.',
     exceptions: 'Special dates',
-    exceptionsHint: 'Closed for a day, or open longer? A date overrides the week and holidays.',
-    exceptionDate: 'Special date {{number}}',
-    addException: 'Add a date',
+    exceptionsHint:
+      'On holiday, closed for a day, or open longer? These dates override the week and public holidays.',
+    exceptionName: 'Period {{number}}',
+    addException: 'Add a day or period',
+    tooManyExceptions:
+      'Up to {{maxCount}} special dates fit. For a longer break, switch off accepting orders.',
     saved: 'Opening hours saved',
   },
 };
@@ -135,7 +142,7 @@ export const cafeErrors: Record<CafeErrorReason, string> = {
   hours_empty_window: 'Opening and closing are the same. For all day, enter 0 to 24.',
   hours_overlap: 'These hours overlap with another period on this day.',
   hours_overlap_overnight: 'These hours overlap with the night before.',
-  exception_date_repeated: 'This date is already in the list.',
+  exception_date_repeated: 'One of these days is already in the list.',
   orders_outside_hours:
     'Paid orders with a pickup outside the new hours: {{orderCount}}. Hand them over anyway, or reject them on the board to refund them.',
   price_missing: 'Enter a price.',

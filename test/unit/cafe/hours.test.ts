@@ -113,9 +113,9 @@ describe('the hours form', () => {
   });
 
   test('refuses a repeated exception date', () => {
-    const exception = { date: '2027-02-01', isOpen: false, windows: [] };
-    const values = { ...buildValues({}), exceptions: [exception, exception] };
-    expect(getIssues(values)).toEqual([['exceptions.1.date', 'exception_date_repeated']]);
+    const range = { startsAt: '2027-02-01', endsAt: '2027-02-01', isOpen: false, windows: [] };
+    const values = { ...buildValues({}), exceptions: [range, range] };
+    expect(getIssues(values)).toEqual([['exceptions.1.startsAt', 'exception_date_repeated']]);
   });
 
   test('returns saved hours unchanged', () => {
