@@ -1,4 +1,4 @@
-import { CameraView, useCameraPermissions } from 'expo-camera';
+import { CameraView } from 'expo-camera';
 import { type ReactNode, useEffect, useState } from 'react';
 import { Linking, StyleSheet, View } from 'react-native';
 
@@ -11,6 +11,7 @@ import { IconButton } from '../ui/IconButton';
 import { Column } from '../ui/Stack';
 import { Text } from '../ui/Text';
 import { prepareQrDecoder } from './prepareQrDecoder';
+import { useCameraAccess } from './useCameraAccess';
 
 interface QrScannerProps {
   facing: 'back' | 'front';
@@ -66,7 +67,7 @@ function CameraPreview({ facing, paused, onSwitchCamera, onScan }: QrScannerProp
 /** Asks for the camera only on a tap, since the short code works without it. */
 export function QrScanner(props: QrScannerProps): ReactNode {
   const { t } = useLocale();
-  const [permission, requestPermission] = useCameraPermissions();
+  const { permission, requestPermission } = useCameraAccess();
   if (!permission) return null;
   if (permission.granted) return <CameraPreview {...props} />;
 

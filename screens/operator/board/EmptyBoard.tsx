@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 
 import { SetupChecklist } from '@/components/cafe/SetupChecklist';
 import { EmptyState } from '@/components/ui/EmptyState';
+import { QueryFallback } from '@/components/ui/QueryView';
 import { CardsSkeleton } from '@/components/ui/Skeleton';
 import { useCafeSetup } from '@/hooks/cafe/useCafeSetup';
 import { useLocale } from '@/locales/useLocale';
@@ -11,9 +12,10 @@ import { useLocale } from '@/locales/useLocale';
 export function EmptyBoard(): ReactNode {
   const { t } = useLocale();
   const navigation = useNavigation();
-  const setup = useCafeSetup();
+  const query = useCafeSetup();
+  const setup = query.data;
 
-  if (!setup) return <CardsSkeleton heights={[220]} />;
+  if (!setup) return <QueryFallback query={query} skeleton={<CardsSkeleton heights={[220]} />} />;
   if (!setup.isComplete) return <SetupChecklist setup={setup} />;
   return (
     <EmptyState

@@ -59,6 +59,8 @@ export function HandOverSheet({ ticketId, onClose }: HandOverSheetProps): ReactN
     setResult(undefined);
   };
 
+  // A QR code that stays in view is sent once, so a failed call needs this button.
+  const canRetry = hasReason(collectOrder.error, 'unreachable', 'unknown');
   const retryAction = { label: t('common.retry'), onPress: () => submitCode(lastCode) };
 
   const resultActions =
@@ -99,7 +101,7 @@ export function HandOverSheet({ ticketId, onClose }: HandOverSheetProps): ReactN
               tone="danger"
               message={getErrorText(collectOrder.error, t)}
               detail={typedCode}
-              action={hasReason(collectOrder.error, 'unreachable') ? retryAction : undefined}
+              action={canRetry ? retryAction : undefined}
             />
           )}
           {isForeignQr && <Banner tone="danger" message={t('handOver.foreignQr')} />}

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { type ReactNode, useState } from 'react';
 
-import { RejectDialog, type Rejection } from '@/components/board/RejectDialog';
+import { type Rejection, RejectionForm } from '@/components/board/RejectionForm';
 import { TicketHistory } from '@/components/board/TicketHistory';
 import { TicketLines } from '@/components/board/TicketLines';
 import { getTicketLabel } from '@/components/board/ticketText';
@@ -18,7 +18,10 @@ interface TicketSheetProps {
   onClose: () => void;
 }
 
-/** A ticket in full, and the way to reject it. */
+/**
+ * A ticket in full, and the way to reject it. The form is not a nested Dialog: iOS leaves the outer
+ * Modal presented when two are unmounted in one render.
+ */
 export function TicketSheet({ ticket, onClose }: TicketSheetProps): ReactNode {
   const { t } = useLocale();
   const navigation = useNavigation();
@@ -43,20 +46,30 @@ export function TicketSheet({ ticket, onClose }: TicketSheetProps): ReactNode {
   };
 
   return (
-    <Sheet title={getTicketLabel(ticket, t)} onClose={onClose}>
-      <Card>
-        <TicketLines ticket={ticket} detailed />
-      </Card>
-      <TicketHistory ticket={ticket} />
-      <Button label={t('rejectOrder.open')} variant="danger" onPress={() => setIsRejecting(true)} />
-      {isRejecting && (
-        <RejectDialog
+    <Sheet
+      title={isRejecting ? t('rejectOrder.title') : getTicketLabel(ticket, t)}
+      onClose={onClose}
+    >
+      {isRejecting ? (
+        <RejectionForm
           ticket={ticket}
           loading={rejectOrder.isPending}
           error={rejectOrder.error}
           onConfirm={submitRejection}
           onCancel={() => setIsRejecting(false)}
         />
+      ) : (
+        <>
+          <Card>
+            <TicketLines ticket={ticket} detailed />
+          </Card>
+          <TicketHistory ticket={ticket} />
+          <Button
+            label={t('rejectOrder.open')}
+            variant="danger"
+            onPress={() => setIsRejecting(true)}
+          />
+        </>
       )}
     </Sheet>
   );

@@ -1,6 +1,7 @@
 import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
 import { CameraView, useCameraPermissions } from 'expo-camera';
 import { useKeepAwake } from 'expo-keep-awake';
+import { AppState, Modal } from 'react-native';
 
 import { RequestError } from '@/lib/api/requestError';
 import { encodePickupQr } from '@/lib/pickupQr';
@@ -27,13 +28,16 @@ jest.mock('expo-keep-awake');
 
 const ORDER = buildOrder({ note: 'Extra hot' });
 
+const readCameraPermission = jest.fn();
+
 function setCameraPermission(permission: object) {
-  jest.mocked(useCameraPermissions).mockReturnValue([permission, jest.fn()] as never);
+  jest
+    .mocked(useCameraPermissions)
+    .mockReturnValue([permission, jest.fn(), readCameraPermission] as never);
 }
 
 function renderBoard(tickets: Ticket[] = [ORDER], cafe = buildCafe()) {
   jest.mocked(watchCafe).mockReturnValue(createLiveQuery(cafe));
-  jest.mocked(watchMenu).mockReturnValue(createLiveQuery([buildMenuItem()]));
   jest.mocked(watchActiveTickets).mockReturnValue(createLiveQuery(tickets));
   jest.mocked(watchCollectedTickets).mockReturnValue(createLiveQuery([]));
   return renderScreen(BoardScreen, { user: buildUser({ role: 'operator', cafeId: cafe.id }) });
@@ -50,6 +54,7 @@ async function scanQrCode(data: string) {
 
 beforeEach(() => {
   jest.clearAllMocks();
+  jest.mocked(watchMenu).mockReturnValue(createLiveQuery([buildMenuItem()]));
   setCameraPermission({ granted: true });
 });
 
@@ -129,4 +134,47 @@ test('a blocked camera leads to the system settings', async () => {
   await renderBoard();
   await pressButton('Scan or enter code');
   expect(await screen.findByRole('button', { name: 'Open settings' })).toBeOnTheScreen();
+});
+
+test('the camera permission is read again on return from the system settings', async () => {
+  setCameraPermission({ granted: false, status: 'denied', canAskAgain: false });
+  await renderBoard();
+  await pressButton('Scan or enter code');
+  await screen.findByRole('button', { name: 'Open settings' });
+  await act(async () => {
+    for (const [, listener] of jest.mocked(AppState.addEventListener).mock.calls)
+      listener('active');
+  });
+  expect(readCameraPermission).toHaveBeenCalled();
+});
+
+test('a scan that failed with a server error can be sent again', async () => {
+  jest.mocked(collectOrder).mockRejectedValue(new RequestError('unknown'));
+  await renderBoard();
+  await pressButton('Scan or enter code');
+  await screen.findByLabelText('Switch camera');
+  await scanQrCode(encodePickupQr(ORDER));
+  await pressButton('Try again');
+  await screen.findByRole('button', { name: 'Try again' });
+  expect(collectOrder).toHaveBeenCalledTimes(2);
+});
+
+test('the rejection form opens no second modal', async () => {
+  await renderBoard();
+  await pressButton('Details: Mia, 08:15');
+  await pressButton('Reject order');
+  await screen.findByRole('button', { name: 'Reject and refund' });
+  expect(screen.UNSAFE_getAllByType(Modal)).toHaveLength(1);
+});
+
+test('an empty board offers a retry if the menu fails to load', async () => {
+  jest.mocked(watchMenu).mockReturnValue({
+    key: 'failed-menu',
+    subscribe: (_onData, onError) => {
+      onError(new RequestError('unknown'));
+      return () => {};
+    },
+  });
+  await renderBoard([]);
+  expect(await screen.findByRole('button', { name: 'Try again' })).toBeOnTheScreen();
 });
