@@ -8,6 +8,7 @@ export interface DemoLogin {
   role: Role;
   isAdmin: boolean;
   cafeId: string | null;
+  favouriteCafeIds: string[];
 }
 
 /** The demo operator's café. It is open all night, so that the demo works at any hour. */
@@ -23,12 +24,17 @@ function createLogin(
     password: 'vorbohne',
     isAdmin: false,
     cafeId: null,
+    favouriteCafeIds: [],
     ...details,
   };
 }
 
 export const DEMO_LOGINS = {
-  customer: createLogin('customer', { displayName: 'Mia', role: 'customer' }),
+  customer: createLogin('customer', {
+    displayName: 'Mia',
+    role: 'customer',
+    favouriteCafeIds: [DEMO_CAFE_ID, 'gleis-null', 'zimtzeit'],
+  }),
   operator: createLogin('operator', {
     displayName: 'Jonas',
     role: 'operator',

@@ -11,7 +11,7 @@ import { placeOrder } from '@/functions/src/orders/placeOrder';
 import { quoteCheckout } from '@/functions/src/orders/quoteCheckout';
 import { createPayPalOrder } from '@/functions/src/payments/createPayPalOrder';
 import { capturePayPalOrder } from '@/functions/src/payments/customerActions';
-import { getBerlinDate, getBerlinInstant, MINUTE_MS, toMinutes } from '@/lib/berlinTime';
+import { addDays, getBerlinDate, getBerlinInstant, MINUTE_MS, toMinutes } from '@/lib/berlinTime';
 import { encodePickupQr } from '@/lib/pickupQr';
 import { pickupSlots } from '@/lib/pickupSlots';
 import { calculateTotals, getSubtotalCents } from '@/lib/pricing';
@@ -44,17 +44,25 @@ function createContextAt(context: ServerContext, time: number): ServerContext {
   return { ...context, push: undefined, mail: undefined, now: () => time };
 }
 
+function getOrderTime(plan: OrderPlan, prepMinutes: number, now: number): number {
+  // The scheduled job would expire a backdated order before its PayPal payment is captured.
+  const backdatedMinutes = plan.paysWithPayPal
+    ? 0
+    : Math.max(prepMinutes - plan.pickupInMinutes, 0);
+  const orderTime = now - backdatedMinutes * MINUTE_MS;
+  const orderDate = getBerlinDate(orderTime);
+  const lastOrderTime = getBerlinInstant(orderDate, LAST_ORDER_MINUTES);
+  if (orderTime <= lastOrderTime) return orderTime;
+  return plan.paysWithPayPal ? getBerlinInstant(addDays(orderDate, 1)) : lastOrderTime;
+}
+
 async function createPaidOrder(
   context: ServerContext,
   { cafe, menu }: DemoCafe,
   plan: OrderPlan,
 ): Promise<Order> {
   const targetTime = context.now() + plan.pickupInMinutes * MINUTE_MS;
-  const orderTime = Math.min(context.now(), targetTime - cafe.prepMinutes * MINUTE_MS);
-  const placedAt = Math.min(
-    orderTime,
-    getBerlinInstant(getBerlinDate(orderTime), LAST_ORDER_MINUTES),
-  );
+  const placedAt = getOrderTime(plan, cafe.prepMinutes, context.now());
   const pastContext = createContextAt(context, placedAt);
   const slots = pickupSlots(cafe, placedAt);
 
