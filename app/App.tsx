@@ -11,25 +11,32 @@ import { AppSettingsContext } from '@/contexts/AppSettingsContext';
 import { useLocale } from '@/locales/useLocale';
 import { loadPersistedStores } from '@/store/persistedStore';
 import { queryClient } from '@/store/queryClient';
+import { useSessionStore } from '@/store/sessionStore';
 import { fontAssets } from '@/theme/typography';
 import type { AppSettings } from '@/types/settings';
 
+import { preloadHomeScreen } from './navigation/preloadScreens';
 import { Session } from './Session';
+
+async function restoreSession(): Promise<void> {
+  await loadPersistedStores();
+  await preloadHomeScreen(useSessionStore.getState().user?.role);
+}
 
 export function App({ settings }: { settings: AppSettings }): ReactNode {
   const [areFontsLoaded, fontError] = useFonts(fontAssets);
-  const [areStoresLoaded, setAreStoresLoaded] = useState(false);
+  const [isSessionRestored, setIsSessionRestored] = useState(false);
   const { language } = useLocale();
 
   useEffect(() => trackReducedMotion(), []);
   useEffect(() => {
-    void loadPersistedStores().finally(() => setAreStoresLoaded(true));
+    void restoreSession().finally(() => setIsSessionRestored(true));
   }, []);
   useEffect(() => {
     if (Platform.OS === 'web') document.documentElement.lang = language;
   }, [language]);
 
-  const isReady = areStoresLoaded && (areFontsLoaded || fontError !== null);
+  const isReady = isSessionRestored && (areFontsLoaded || fontError !== null);
   return (
     <AppSettingsContext value={settings}>
       <QueryClientProvider client={queryClient}>

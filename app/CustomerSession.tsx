@@ -7,6 +7,10 @@ import { useActiveOrdersStore } from '@/store/activeOrdersStore';
 import { getNow } from '@/store/clockStore';
 
 import { navigationRef } from './navigation/linking';
+import { preloadOfflineScreens } from './navigation/preloadScreens';
+
+/** Keeps the preload from competing with the first screen. */
+const PRELOAD_DELAY_MS = 1500;
 
 /** A link that opened another screen takes precedence. */
 function openInterruptedPayment(): void {
@@ -28,6 +32,10 @@ export function CustomerSession(): null {
     if (!navigationRef.isReady()) return navigationRef.addListener('ready', openInterruptedPayment);
     openInterruptedPayment();
     return undefined;
+  }, []);
+  useEffect(() => {
+    const timer = setTimeout(preloadOfflineScreens, PRELOAD_DELAY_MS);
+    return () => clearTimeout(timer);
   }, []);
   return null;
 }

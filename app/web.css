@@ -14,3 +14,10 @@ input:autofill {
   background-clip: text;
   -webkit-text-fill-color: #ffffff;
 }
+
+/* A covered stack screen keeps its layout, as on a phone. Under `display: none`, a virtualized list
+   measures its rows as 0 high, mounts all of them and loses its scroll position. */
+[aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}

@@ -1,11 +1,10 @@
-import { reloadAppAsync } from 'expo';
 import { Component, type PropsWithChildren, type ReactElement, type ReactNode } from 'react';
 
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
 import { useLocale } from '@/locales/useLocale';
 
-export function ScreenError(): ReactNode {
+export function ScreenError({ onRetry }: { onRetry: () => void }): ReactNode {
   const { t } = useLocale();
   return (
     <Screen>
@@ -14,7 +13,7 @@ export function ScreenError(): ReactNode {
         icon="alert"
         title={t('kit.loadFailed')}
         message={t('errors.unknown')}
-        action={{ label: t('common.retry'), onPress: () => void reloadAppAsync() }}
+        action={{ label: t('common.retry'), onPress: onRetry }}
       />
     </Screen>
   );
@@ -29,7 +28,11 @@ class ScreenErrorBoundary extends Component<PropsWithChildren, { hasFailed: bool
   }
 
   override render(): ReactNode {
-    return this.state.hasFailed ? <ScreenError /> : this.props.children;
+    return this.state.hasFailed ? (
+      <ScreenError onRetry={() => this.setState({ hasFailed: false })} />
+    ) : (
+      this.props.children
+    );
   }
 }
 

@@ -22,15 +22,16 @@ export function createLazyScreen<Props extends object>(
     const [hasFailed, setHasFailed] = useState(false);
 
     useEffect(() => {
+      if (hasFailed) return;
       preload().then(
         () => setLoadedScreen(() => ImportedScreen),
         () => setHasFailed(true),
       );
-    }, []);
+    }, [hasFailed]);
 
     if (LoadedScreen) return <LoadedScreen {...props} />;
     return hasFailed ? (
-      <ScreenError />
+      <ScreenError onRetry={() => setHasFailed(false)} />
     ) : (
       <Screen header="large">
         <RowsSkeleton />

@@ -26,7 +26,6 @@ import { AvailabilityBanner } from './AvailabilityBanner';
 import { CafeHero } from './CafeHero';
 import { CafeInfoCard } from './CafeInfoCard';
 import { CategoryChips } from './CategoryChips';
-import { ListLayoutGuard } from '../ui/ListLayoutGuard';
 import { MenuItemRow } from './MenuItemRow';
 import { OfferList } from './OfferList';
 import { type MenuRow, useMenuScroll } from './useMenuScroll';
@@ -132,40 +131,38 @@ export function CafePage({
         <ScreenHeader title={scroll.isPastHero ? cafe.name : undefined} actions={actions} />
         {scroll.isPastHeader && chips && <View style={styles.chips}>{chips}</View>}
       </View>
-      <ListLayoutGuard>
-        <FlashList
-          ref={listRef}
-          data={rows}
-          renderItem={renderRow}
-          keyExtractor={getRowKey}
-          getItemType={getRowType}
-          onScroll={scroll.handleScroll}
-          scrollEventThrottle={16}
-          maintainVisibleContentPosition={{ disabled: true }}
-          showsVerticalScrollIndicator={false}
-          contentContainerStyle={{ paddingBottom: bottomInset + BOTTOM_BAR_HEIGHT }}
-          ListHeaderComponent={
-            <>
-              <CafeHero sections={sections} />
-              <Column gap="sm" style={styles.facts}>
-                <CafeInfoCard cafe={cafe} now={now} onPressRating={onPressRating} />
-                {!isOnline && <OfflineBanner detail={t('cafeDetail.savedMenu')} />}
-                <AvailabilityBanner cafe={cafe} now={now} />
-                <OfferList offers={[...cafe.offers, ...appOffers]} now={now} />
-              </Column>
-              {chips && <View style={styles.chips}>{!scroll.isPastHeader && chips}</View>}
-            </>
-          }
-          ListEmptyComponent={
-            <EmptyState
-              illustration="croissant"
-              title={t('cafeDetail.emptyMenuTitle')}
-              message={t('cafeDetail.emptyMenuMessage')}
-            />
-          }
-          ListFooterComponent={<View style={styles.footer}>{footer}</View>}
-        />
-      </ListLayoutGuard>
+      <FlashList
+        ref={listRef}
+        data={rows}
+        renderItem={renderRow}
+        keyExtractor={getRowKey}
+        getItemType={getRowType}
+        onScroll={scroll.handleScroll}
+        scrollEventThrottle={16}
+        maintainVisibleContentPosition={{ disabled: true }}
+        showsVerticalScrollIndicator={false}
+        contentContainerStyle={{ paddingBottom: bottomInset + BOTTOM_BAR_HEIGHT }}
+        ListHeaderComponent={
+          <>
+            <CafeHero sections={sections} />
+            <Column gap="sm" style={styles.facts}>
+              <CafeInfoCard cafe={cafe} now={now} onPressRating={onPressRating} />
+              {!isOnline && <OfflineBanner detail={t('cafeDetail.savedMenu')} />}
+              <AvailabilityBanner cafe={cafe} now={now} />
+              <OfferList offers={[...cafe.offers, ...appOffers]} now={now} />
+            </Column>
+            {chips && <View style={styles.chips}>{!scroll.isPastHeader && chips}</View>}
+          </>
+        }
+        ListEmptyComponent={
+          <EmptyState
+            illustration="croissant"
+            title={t('cafeDetail.emptyMenuTitle')}
+            message={t('cafeDetail.emptyMenuMessage')}
+          />
+        }
+        ListFooterComponent={<View style={styles.footer}>{footer}</View>}
+      />
       {!!bottomBar && (
         <View style={styles.bottomArea}>
           <View style={styles.bottomBar}>

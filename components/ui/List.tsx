@@ -7,7 +7,6 @@ import { useLocale } from '@/locales/useLocale';
 import { layout, spacing } from '@/theme/layout';
 
 import { Banner } from './Banner';
-import { ListLayoutGuard } from './ListLayoutGuard';
 import { QueryFallback } from './QueryView';
 import { RowsSkeleton } from './Skeleton';
 import { useBottomInset } from './useBottomInset';
@@ -51,26 +50,22 @@ export function List<Item>({
 }: ListProps<Item>): ReactNode {
   const paddingBottom = useBottomInset();
   return (
-    <ListLayoutGuard>
-      <FlashList
-        data={query.data ?? []}
-        ListHeaderComponent={header ? <View style={styles.header}>{header}</View> : null}
-        ListEmptyComponent={
-          query.data ? empty : <QueryFallback query={query} skeleton={skeleton} />
-        }
-        ListFooterComponent={<ListFooter query={query} />}
-        ListFooterComponentStyle={styles.footer}
-        ItemSeparatorComponent={ItemGap}
-        onEndReached={query.loadMore}
-        onEndReachedThreshold={1}
-        // The default would keep a row that is added at the top scrolled out of view.
-        maintainVisibleContentPosition={{ disabled: true }}
-        keyboardShouldPersistTaps="handled"
-        showsVerticalScrollIndicator={false}
-        contentContainerStyle={{ paddingHorizontal: layout.gutter, paddingBottom }}
-        {...props}
-      />
-    </ListLayoutGuard>
+    <FlashList
+      data={query.data ?? []}
+      ListHeaderComponent={header ? <View style={styles.header}>{header}</View> : null}
+      ListEmptyComponent={query.data ? empty : <QueryFallback query={query} skeleton={skeleton} />}
+      ListFooterComponent={<ListFooter query={query} />}
+      ListFooterComponentStyle={styles.footer}
+      ItemSeparatorComponent={ItemGap}
+      onEndReached={query.loadMore}
+      onEndReachedThreshold={1}
+      // The default would keep a row that is added at the top scrolled out of view.
+      maintainVisibleContentPosition={{ disabled: true }}
+      keyboardShouldPersistTaps="handled"
+      showsVerticalScrollIndicator={false}
+      contentContainerStyle={{ paddingHorizontal: layout.gutter, paddingBottom }}
+      {...props}
+    />
   );
 }
 

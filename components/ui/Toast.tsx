@@ -77,7 +77,13 @@ const TOAST_CONFIG: ToastConfig = {
 };
 
 export function ToastHost(): ReactNode {
-  return <ToastMessage config={TOAST_CONFIG} topOffset={useSafeAreaInsets().top + spacing.sm} />;
+  return (
+    <ToastMessage
+      type="notice"
+      config={TOAST_CONFIG}
+      topOffset={useSafeAreaInsets().top + spacing.sm}
+    />
+  );
 }
 
 const styles = StyleSheet.create({

@@ -59,6 +59,8 @@ export function TextField({
           placeholderTextColor={colors.muted}
           selectionColor={colors.accent}
           keyboardAppearance="dark"
+          // Keeps the keyboard open while the focus moves to the next field.
+          submitBehavior={inputProps.enterKeyHint === 'next' ? 'submit' : undefined}
           secureTextEntry={secureTextEntry && !isRevealed}
           {...inputProps}
           onFocus={(event) => {

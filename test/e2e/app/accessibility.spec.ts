@@ -43,7 +43,7 @@ test('the item sheet and a full checkout are accessible at 320 points', async ({
   );
 
   await page.getByRole('button', { name: /^Flat White,/ }).click();
-  await page.getByRole('radio', { name: /^Hafermilch/ }).click();
+  await page.getByRole('radio', { name: /^Oat milk/ }).click();
   await auditScreen(page, 'the item sheet');
 
   await page.getByRole('dialog').getByRole('button', { name: /4,30/ }).click();
