@@ -5,6 +5,12 @@ import type { Coordinates } from '@/types/geo';
 
 type LocationPermission = 'granted' | 'undetermined' | 'denied';
 
+interface PositionOptions {
+  accuracy: 'Balanced' | 'High';
+  /** Lets Android ask the user to switch location services on. */
+  mayShowUserSettingsDialog: boolean;
+}
+
 const POSITION_TIMEOUT_MS = 8000;
 const MAX_LAST_POSITION_AGE_MS = 10 * MINUTE_MS;
 
@@ -30,11 +36,16 @@ export async function getRecentPosition(): Promise<Coordinates | null> {
 }
 
 /** Rejects if location services are off, or after a timeout: the native call can hang. */
-export function getCurrentPosition(
-  accuracy: 'Balanced' | 'High' = 'Balanced',
-): Promise<Coordinates> {
+export function getCurrentPosition({
+  accuracy,
+  mayShowUserSettingsDialog,
+}: PositionOptions): Promise<Coordinates> {
   // `maximumAge` is passed through to the browser, which would otherwise reuse any old position.
-  const options = { accuracy: Location.Accuracy[accuracy], maximumAge: 0 };
+  const options = {
+    accuracy: Location.Accuracy[accuracy],
+    mayShowUserSettingsDialog,
+    maximumAge: 0,
+  };
   return new Promise((resolve, reject) => {
     const timer = setTimeout(
       () => reject(new Error(`No position within timeoutMs=${POSITION_TIMEOUT_MS}`)),

@@ -8,7 +8,7 @@ export function useLocateDevice(): UseMutationResult<Coordinates, Error, void> {
     mutationFn: async () => {
       const permission = await requestLocationPermission();
       if (permission !== 'granted') throw new Error(`No device position: permission=${permission}`);
-      return getCurrentPosition('High');
+      return getCurrentPosition({ accuracy: 'High', mayShowUserSettingsDialog: true });
     },
   });
 }

@@ -8,11 +8,12 @@ import {
   getRecentPosition,
   requestLocationPermission,
 } from '@/services/location';
+import { openSystemSettings } from '@/services/systemSettings';
 import { setFocus, useDiscoverStore } from '@/store/discoverStore';
 import type { Coordinates } from '@/types/geo';
 import type { LocationStatus } from '@/types/map';
 
-/** Only `user` may show the permission dialog. `foreground` leaves a searched place in focus. */
+/** Only `user` may show a system dialog. `foreground` leaves a searched place in focus. */
 type Trigger = 'start' | 'foreground' | 'user';
 
 export interface DeviceLocation {
@@ -20,6 +21,8 @@ export interface DeviceLocation {
   status: LocationStatus | null;
   isLocating: boolean;
   locateDevice: () => Promise<LocationStatus>;
+  /** Null on the web. */
+  openSystemSettings: (() => void) | null;
 }
 
 async function updatePosition(trigger: Trigger): Promise<LocationStatus> {
@@ -46,7 +49,9 @@ async function updatePosition(trigger: Trigger): Promise<LocationStatus> {
   const recentPosition = await getRecentPosition();
   if (recentPosition) applyPosition(recentPosition);
   try {
-    applyPosition(await getCurrentPosition());
+    // Closing Android's dialog is a return to the foreground, which must not open it again.
+    const mayShowUserSettingsDialog = trigger === 'user';
+    applyPosition(await getCurrentPosition({ accuracy: 'Balanced', mayShowUserSettingsDialog }));
   } catch {
     if (!recentPosition) return 'unavailable';
   }
@@ -77,5 +82,6 @@ export function useDeviceLocation(): DeviceLocation {
     status,
     isLocating: isPending,
     locateDevice: () => mutateAsync('user').catch(() => 'unavailable'),
+    openSystemSettings,
   };
 }

@@ -53,6 +53,7 @@ export const discoverTexts: typeof englishTexts = {
     searchPrompt: 'Suche nach Straße, Ort oder Postleitzahl, um die Cafés dort zu sehen.',
     search: 'Ort suchen',
     deniedHint: 'Erlaube Vorbohne den Standort in den Einstellungen oder suche einen Ort.',
+    openSettings: 'Einstellungen',
     unavailableHint: 'Prüfe, ob die Ortung eingeschaltet ist, oder suche einen Ort.',
   },
   placeSearch: {

@@ -51,6 +51,7 @@ export const discoverTexts = {
     searchPrompt: 'Search for a street, city or postcode to see the cafés there.',
     search: 'Search for a place',
     deniedHint: 'Allow location for Vorbohne in your settings, or search for a place.',
+    openSettings: 'Settings',
     unavailableHint: 'Check that location is switched on, or search for a place.',
   },
   placeSearch: {

@@ -9,6 +9,7 @@ import { useLocale } from '@/locales/useLocale';
 /** Returns the map to the device. The first press explains the permission before asking for it. */
 export function LocateButton({ discover: { location, focus } }: { discover: Discover }): ReactNode {
   const { t } = useLocale();
+  const { openSystemSettings } = location;
   const [isExplaining, setIsExplaining] = useState(false);
 
   const locateDevice = async (): Promise<void> => {
@@ -20,6 +21,10 @@ export function LocateButton({ discover: { location, focus } }: { discover: Disc
         icon: 'navigate',
         title: t(`location.${status}Title`),
         message: t(`location.${status}Hint`),
+        action:
+          status === 'denied' && openSystemSettings
+            ? { label: t('location.openSettings'), onPress: openSystemSettings }
+            : undefined,
       });
     }
   };

@@ -1,6 +1,8 @@
 import { act, fireEventAsync, screen, userEvent } from '@testing-library/react-native';
 import * as Location from 'expo-location';
+import { Linking } from 'react-native';
 
+import { ToastHost } from '@/components/ui/Toast';
 import { createOverview } from '@/lib/discover/cafeCounts';
 import { createTiles } from '@/lib/discover/createTiles';
 import { RequestError } from '@/lib/api/requestError';
@@ -140,6 +142,36 @@ describe('location', () => {
 
     await fireEventAsync.press(screen.getByRole('button', { name: 'Use my location' }));
     expect(await screen.findByText('Near you')).toBeOnTheScreen();
+  });
+
+  test("opens Android's location settings dialog only after a press", async () => {
+    await renderScreen(DiscoverScreen);
+    await findCafeNames();
+    await userEvent.press(
+      await screen.findByRole('button', { name: 'Go to my location', busy: false }),
+    );
+    expect(jest.mocked(Location.getCurrentPositionAsync).mock.calls).toMatchObject([
+      [{ mayShowUserSettingsDialog: false }],
+      [{ mayShowUserSettingsDialog: true }],
+    ]);
+  });
+
+  test('offers the system settings if it is denied', async () => {
+    jest
+      .mocked(Location.requestForegroundPermissionsAsync)
+      .mockResolvedValue(buildPermission('denied'));
+    await renderScreen(() => (
+      <>
+        <DiscoverScreen />
+        <ToastHost />
+      </>
+    ));
+    await findCafeNames();
+    await userEvent.press(
+      await screen.findByRole('button', { name: 'Go to my location', busy: false }),
+    );
+    await userEvent.press(await screen.findByRole('button', { name: 'Settings' }));
+    expect(Linking.openSettings).toHaveBeenCalled();
   });
 
   test('falls back to search if it is switched off', async () => {
