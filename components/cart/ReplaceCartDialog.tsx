@@ -4,14 +4,14 @@ import { useLocale } from '@/locales/useLocale';
 
 import { Dialog } from '../ui/Dialog';
 
-interface ReplaceCartDialogProps {
+export interface ReplaceCartProps {
   /** The café of the cart that would be lost. */
   cafeName: string;
   onConfirm: () => void;
   onCancel: () => void;
 }
 
-export function ReplaceCartDialog({ cafeName, ...props }: ReplaceCartDialogProps): ReactNode {
+export function ReplaceCartDialog({ cafeName, ...props }: ReplaceCartProps): ReactNode {
   const { t } = useLocale();
   return (
     <Dialog

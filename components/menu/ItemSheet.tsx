@@ -13,6 +13,8 @@ import { useLocale } from '@/locales/useLocale';
 import type { MenuItem } from '@/types/menu';
 import type { OrderLine } from '@/types/order';
 
+import type { ReplaceCartProps } from '../cart/ReplaceCartDialog';
+import { ReplaceCartPrompt } from '../cart/ReplaceCartPrompt';
 import { ItemTile } from '../illustrations/ItemTile';
 import { Banner } from '../ui/Banner';
 import { Button } from '../ui/Button';
@@ -31,10 +33,10 @@ interface ItemSheetProps {
   editedLine?: OrderLine;
   /** The limit that refused the last submit. */
   exceededLimit?: CartLimit | null;
+  /** Set while the submitted line conflicts with another café's cart. */
+  replacePrompt?: ReplaceCartProps | null;
   onSubmit: (line: OrderLine) => void;
   onClose: () => void;
-  /** A dialog to show above the sheet. */
-  children?: ReactNode;
 }
 
 function ProblemBanner({ problem }: { problem: LineProblem }): ReactNode {
@@ -51,9 +53,9 @@ export function ItemSheet({
   now,
   editedLine,
   exceededLimit,
+  replacePrompt,
   onSubmit,
   onClose,
-  children,
 }: ItemSheetProps): ReactNode {
   const { t, language } = useLocale();
   const date = getBerlinDate(now);
@@ -69,7 +71,7 @@ export function ItemSheet({
     ? resolveOrderLine(item, line, date).problem
     : { reason: 'item_sold_out', itemName: item.name };
 
-  const footer = (
+  const submitControls = (
     <>
       {problem && <ProblemBanner problem={problem} />}
       {exceededLimit && <Banner tone="danger" message={t(`cart.limits.${exceededLimit}`)} />}
@@ -94,7 +96,11 @@ export function ItemSheet({
   );
 
   return (
-    <Sheet title={item.name} footer={footer} onClose={onClose}>
+    <Sheet
+      title={item.name}
+      footer={replacePrompt ? <ReplaceCartPrompt {...replacePrompt} /> : submitControls}
+      onClose={onClose}
+    >
       <Card gradient="highlight">
         <Row gap="lg">
           <ItemTile illustration={item.illustration} imageUrl={item.imageUrl} size={88} />
@@ -122,7 +128,6 @@ export function ItemSheet({
           onToggle={(optionId) => setChosenIds(toggleOption(group, optionIds, optionId))}
         />
       ))}
-      {children}
     </Sheet>
   );
 }

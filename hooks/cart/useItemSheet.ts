@@ -21,6 +21,7 @@ interface SheetState {
 
 interface SheetProps extends Pick<SheetState, 'editedLine' | 'exceededLimit'> {
   item: MenuItem;
+  replacePrompt: { cafeName: string; onConfirm: () => void; onCancel: () => void } | null;
   onSubmit: (line: OrderLine) => void;
   onClose: () => void;
 }
@@ -29,8 +30,6 @@ interface ItemSheetControls {
   openSheet: (item: MenuItem, editedLine?: OrderLine) => void;
   /** Props for `ItemSheet`; null while it is closed. */
   sheet: SheetProps | null;
-  /** Props for `ReplaceCartDialog`; null while it is closed. */
-  replaceDialog: { cafeName: string; onConfirm: () => void; onCancel: () => void } | null;
 }
 
 /** Connects the item sheet to the cart, for adding an item of `cafe` or editing a line. */
@@ -43,7 +42,7 @@ export function useItemSheet(cafe: CartCafe, menu: readonly MenuItem[]): ItemShe
   );
 
   const item = menu.find(({ id }) => id === state?.itemId);
-  if (!state || !item) return { openSheet, sheet: null, replaceDialog: null };
+  if (!state || !item) return { openSheet, sheet: null };
   const { editedLine, exceededLimit, conflictingLine } = state;
 
   const startCart = (line: OrderLine): void => {
@@ -60,16 +59,24 @@ export function useItemSheet(cafe: CartCafe, menu: readonly MenuItem[]): ItemShe
     else setState({ ...state, conflictingLine: line });
   };
 
+  const replacePrompt =
+    conflictingLine && cartCafe
+      ? {
+          cafeName: cartCafe.name,
+          onConfirm: () => startCart(conflictingLine),
+          onCancel: () => setState({ itemId: item.id }),
+        }
+      : null;
+
   return {
     openSheet,
-    sheet: { item, editedLine, exceededLimit, onSubmit: submitLine, onClose: () => setState(null) },
-    replaceDialog:
-      conflictingLine && cartCafe
-        ? {
-            cafeName: cartCafe.name,
-            onConfirm: () => startCart(conflictingLine),
-            onCancel: () => setState({ itemId: item.id }),
-          }
-        : null,
+    sheet: {
+      item,
+      editedLine,
+      exceededLimit,
+      replacePrompt,
+      onSubmit: submitLine,
+      onClose: () => setState(null),
+    },
   };
 }

@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
 import { CartBar } from '@/components/cart/CartBar';
-import { ReplaceCartDialog } from '@/components/cart/ReplaceCartDialog';
 import { CafePage } from '@/components/menu/CafePage';
 import { FindCafeState } from '@/components/menu/FindCafeState';
 import { ItemSheet } from '@/components/menu/ItemSheet';
@@ -38,7 +37,7 @@ function LoadedCafe({ cafe, menu }: CafeMenu): ReactNode {
   const { isFavourite, toggleFavourite } = useFavourite(cafe.id, showErrorToast);
   const cart = useCartSummary();
   const cartLines = useCartStore(({ lines }) => lines);
-  const { openSheet, sheet, replaceDialog } = useItemSheet(cafe, menu);
+  const { openSheet, sheet } = useItemSheet(cafe, menu);
   useQuotePrefetch(cafe.id);
   // Loading the library now lets the first item open without a delay.
   useBottomSheetLibrary();
@@ -78,11 +77,7 @@ function LoadedCafe({ cafe, menu }: CafeMenu): ReactNode {
           )
         }
       />
-      {sheet && (
-        <ItemSheet {...sheet} now={now}>
-          {replaceDialog && <ReplaceCartDialog {...replaceDialog} />}
-        </ItemSheet>
-      )}
+      {sheet && <ItemSheet {...sheet} now={now} />}
     </>
   );
 }

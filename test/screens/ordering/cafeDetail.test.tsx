@@ -1,10 +1,14 @@
 import { screen, userEvent } from '@testing-library/react-native';
+import { Modal } from 'react-native';
 
+import { ToastHost } from '@/components/ui/Toast';
 import { createOrderLine } from '@/lib/orderLines';
 import { CafeDetailScreen } from '@/screens/customer/CafeDetailScreen';
 import { watchCafe } from '@/services/cafes';
+import { setFavourite } from '@/services/favourites';
 import { watchAppOffers } from '@/services/tiles';
 import { replaceCart, useCartStore } from '@/store/cartStore';
+import { useConnectionStore } from '@/store/connectionStore';
 import { buildCafe, buildMenuItem, buildOrderLines } from '@/test/support/builders';
 
 import { createLiveQuery } from '../support/createLiveQuery';
@@ -13,6 +17,7 @@ import { mockMenu, setUpCafe } from './orderingMocks';
 
 jest.mock('@/services/cafes');
 jest.mock('@/services/checkout');
+jest.mock('@/services/favourites');
 jest.mock('@/services/reviews');
 jest.mock('@/services/tiles');
 
@@ -56,6 +61,31 @@ test.each([
   await pressButton('Add, €2.10');
   await pressButton(answer);
   expect(useCartStore.getState().cafe?.id).toBe(expectedCafeId);
+});
+
+test('the question about the cart opens no nested Modal, which would block iOS', async () => {
+  replaceCart(buildCafe({ id: 'cafe-2' }), buildOrderLines());
+  await renderCafe();
+  await pressButton('Croissant, €2.10');
+  await pressButton('Add, €2.10');
+  await screen.findByText('Start a new cart?');
+  expect(screen.UNSAFE_getAllByType(Modal)).toHaveLength(1);
+});
+
+test('a favourite is refused offline, where a restart would lose it', async () => {
+  useConnectionStore.setState({ hasNetwork: false });
+  await renderScreen(
+    (props) => (
+      <>
+        <CafeDetailScreen {...props} />
+        <ToastHost />
+      </>
+    ),
+    { params: { cafeId: 'cafe-1' } },
+  );
+  await pressButton(/favourites/);
+  expect(await screen.findByText(/cannot be reached/)).toBeOnTheScreen();
+  expect(setFavourite).not.toHaveBeenCalled();
 });
 
 test('a 21st unit of one line is refused in words', async () => {
