@@ -36,7 +36,11 @@ export function ActiveOrderCard({ order, compact, onPress }: ActiveOrderCardProp
       onPress={onPress}
       style={styles.target}
     >
-      <Card outline={status === 'pending_payment' ? 'pending' : 'accent'} gap="sm">
+      <Card
+        outline={status === 'pending_payment' ? 'pending' : 'accent'}
+        gap="sm"
+        style={styles.card}
+      >
         <Row>
           <Column grow>
             <Text variant="rowTitle" numberOfLines={2}>
@@ -61,6 +65,7 @@ export function ActiveOrderCard({ order, compact, onPress }: ActiveOrderCardProp
 }
 
 const styles = StyleSheet.create({
-  target: { borderRadius: radii.card },
+  target: { flexGrow: 1, borderRadius: radii.card },
+  card: { flexGrow: 1, justifyContent: 'center' },
   code: { letterSpacing: 2 },
 });

@@ -23,6 +23,8 @@ interface UsualOrderCardProps {
   /** Undefined until it has loaded. */
   cafe: Cafe | undefined;
   now: number;
+  /** Omits the illustration. */
+  compact?: boolean;
   reorder: {
     start: (order: Order) => void;
     pendingOrderId: string | null;
@@ -41,7 +43,13 @@ function getAvailability(
   return { canOrder: true, label: t('usualOrder.ready', { pickupAt }) };
 }
 
-export function UsualOrderCard({ order, cafe, now, reorder }: UsualOrderCardProps): ReactNode {
+export function UsualOrderCard({
+  order,
+  cafe,
+  now,
+  compact,
+  reorder,
+}: UsualOrderCardProps): ReactNode {
   const { t } = useLocale();
   const isNarrow = useIsNarrow();
   const availability = cafe && getAvailability(cafe, now, t);
@@ -49,7 +57,7 @@ export function UsualOrderCard({ order, cafe, now, reorder }: UsualOrderCardProp
   return (
     <Card gradient="highlight" style={styles.card}>
       <Row gap="md">
-        {!isNarrow && <Illustration name={getMainLine(order).illustration} size={48} />}
+        {!isNarrow && !compact && <Illustration name={getMainLine(order).illustration} size={48} />}
         <Column grow>
           <Text variant="label" color="accent">
             {t('usualOrder.title')}
@@ -77,4 +85,6 @@ export function UsualOrderCard({ order, cafe, now, reorder }: UsualOrderCardProp
   );
 }
 
-const styles = StyleSheet.create({ card: { padding: spacing.md } });
+const styles = StyleSheet.create({
+  card: { flexGrow: 1, justifyContent: 'center', padding: spacing.md },
+});
