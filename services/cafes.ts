@@ -3,7 +3,7 @@ import { MAX_MENU_ITEMS, parseMenuItem } from '@/lib/menu';
 import type { Cafe } from '@/types/cafe';
 import type { MenuItem } from '@/types/menu';
 
-import { fetchDocument, fetchDocuments } from './firebase/documents';
+import { fetchDocument } from './firebase/documents';
 import { type LiveQuery, mapLiveQuery, watchDocument, watchDocuments } from './firebase/liveQuery';
 import type { QuerySpec } from './firebase/querySpec';
 
@@ -29,8 +29,4 @@ export function fetchCafe(cafeId: string): Promise<Cafe | null> {
 
 export function watchMenu(cafeId: string): LiveQuery<MenuItem[]> {
   return mapLiveQuery(watchDocuments(getMenuQuery(cafeId)), parseMenu);
-}
-
-export async function fetchMenu(cafeId: string): Promise<MenuItem[]> {
-  return parseMenu(await fetchDocuments(getMenuQuery(cafeId)));
 }

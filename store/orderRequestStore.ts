@@ -7,7 +7,7 @@ import { createPersistedStore, waitForPersistedWrites } from './persistedStore';
 
 /** The order carries `pickupSecret`, which identifies it even if the reply to the request is lost. */
 const orderRequestSchema = z.object({ requestId: z.string(), pickupSecret: z.string() });
-export type OrderRequest = z.infer<typeof orderRequestSchema>;
+type OrderRequest = z.infer<typeof orderRequestSchema>;
 
 /** Holds the ids from the pay tap until their order is paid or cancelled. */
 export const useOrderRequestStore = createPersistedStore({

@@ -2,20 +2,19 @@ import type { ReactNode } from 'react';
 
 import { useLocale } from '@/locales/useLocale';
 
+import { FindCafeState } from '../menu/FindCafeState';
 import { EmptyState } from '../ui/EmptyState';
 
 interface EmptyHistoryProps {
   isFiltered: boolean;
   hasActiveOrders: boolean;
   onResetFilter: () => void;
-  onFindCafe: () => void;
 }
 
 export function EmptyHistory({
   isFiltered,
   hasActiveOrders,
   onResetFilter,
-  onFindCafe,
 }: EmptyHistoryProps): ReactNode {
   const { t } = useLocale();
   if (isFiltered) {
@@ -39,11 +38,10 @@ export function EmptyHistory({
     );
   }
   return (
-    <EmptyState
+    <FindCafeState
       icon="receipt"
       title={t('history.emptyTitle')}
       message={t('history.emptyMessage')}
-      action={{ label: t('history.findCafe'), onPress: onFindCafe }}
     />
   );
 }

@@ -10,7 +10,7 @@ import { Column, Row } from '../ui/Stack';
 import { StatTile } from '../ui/StatTile';
 import { Text } from '../ui/Text';
 import { HoursTile } from './HoursTile';
-import { useIsNarrow } from './useIsNarrow';
+import { useIsNarrow } from '../ui/useIsNarrow';
 
 interface CafeInfoCardProps {
   cafe: Cafe;

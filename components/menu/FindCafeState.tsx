@@ -1,16 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import type { ComponentProps, ReactNode } from 'react';
 
 import { useLocale } from '@/locales/useLocale';
 
 import { EmptyState } from '../ui/EmptyState';
-import type { IconName } from '../ui/Icon';
 
-interface FindCafeStateProps {
-  title: string;
-  message: string;
-  icon: IconName;
-}
+type FindCafeStateProps = Omit<ComponentProps<typeof EmptyState>, 'action'>;
 
 /** An empty state that leads to Discover. */
 export function FindCafeState(props: FindCafeStateProps): ReactNode {

@@ -16,7 +16,7 @@ import { Column, Row } from '../ui/Stack';
 import { Stepper } from '../ui/Stepper';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
-import { useIsNarrow } from './useIsNarrow';
+import { useIsNarrow } from '../ui/useIsNarrow';
 
 interface MenuItemRowProps {
   item: MenuItem;

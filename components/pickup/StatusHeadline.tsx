@@ -8,7 +8,7 @@ import { useLocale } from '@/locales/useLocale';
 import { radii, spacing } from '@/theme/layout';
 import type { Order } from '@/types/order';
 
-import { useIsNarrow } from '../menu/useIsNarrow';
+import { useIsNarrow } from '../ui/useIsNarrow';
 import { Card } from '../ui/Card';
 import { Column, Row } from '../ui/Stack';
 import { Text } from '../ui/Text';

@@ -2,7 +2,6 @@ import type { ReactNode } from 'react';
 
 import { getBerlinDate } from '@/lib/berlinTime';
 import { formatDate } from '@/lib/dateFormat';
-import { preventLineBreaks } from '@/lib/referrals/dateText';
 import { getProgressSteps, type ProgressStep } from '@/lib/referrals/progressSteps';
 import { useLocale } from '@/locales/useLocale';
 import type { Referral } from '@/types/referral';
@@ -35,7 +34,7 @@ export function ReferralCard({ referral, today, onPress }: ReferralCardProps): R
     if (getBerlinDate(step.reachedAt) === today) {
       return t('referrals.statusToday', { status: statusText });
     }
-    const date = preventLineBreaks(formatDate(step.reachedAt, 'dayMonth', language));
+    const date = formatDate(step.reachedAt, 'dayMonth', language);
     return t('referrals.statusOnDate', { status: statusText, date });
   };
 

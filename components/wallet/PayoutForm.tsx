@@ -19,12 +19,15 @@ interface PayoutFormProps {
   availableCents: number;
   suggestedEmail: string;
   onSubmit: (details: PayoutDetails) => void;
+  /** Offered while `availableCents` is below the minimum. */
+  onRecommendCafe: () => void;
 }
 
 export function PayoutForm({
   availableCents,
   suggestedEmail,
   onSubmit,
+  onRecommendCafe,
 }: PayoutFormProps): ReactNode {
   const { t, language } = useLocale();
   const form = useForm({
@@ -45,6 +48,7 @@ export function PayoutForm({
       <Banner
         message={t('payouts.belowMinimum', { minCents: MIN_PAYOUT_CENTS })}
         detail={t('payouts.belowMinimumDetail', { missingCents })}
+        action={{ label: t('referrals.recommend'), onPress: onRecommendCafe }}
       />
     );
   }

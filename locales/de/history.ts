@@ -27,7 +27,6 @@ export const historyTexts: typeof englishTexts = {
     refundedAmount: '{{refundedCents, euros}} erstattet',
     emptyTitle: 'Noch keine Bestellungen',
     emptyMessage: 'Bestell vor, spar dir die Schlange und finde hier jede Bestellung samt Beleg.',
-    findCafe: 'Café finden',
     noPastOrdersTitle: 'Noch nichts abgeholt',
     noPastOrdersMessage: 'Nach dem Abholen kannst du hier bewerten und nachbestellen.',
     noMatchTitle: 'Nichts gefunden',
@@ -111,7 +110,7 @@ export const historyTexts: typeof englishTexts = {
     unavailableTitle: 'Heute nicht zu haben',
     unavailableMessage:
       'Nichts aus dieser Bestellung gibt es gerade genau so. Dein Warenkorb bleibt, wie er ist.',
-    openMenu: 'Zur Karte',
+    openMenu: 'Zur Speisekarte',
     changedTitle: 'Das hat sich geändert',
     openCheckout: 'Weiter zur Kasse',
     replaceMessage: 'Dein aktueller Warenkorb von {{cafeName}} wird ersetzt.',

@@ -20,8 +20,8 @@ export const referralTexts: typeof englishTexts = {
       rejected: 'Abgelehnt',
     },
     reopened: 'Wieder geöffnet',
-    statusToday: '{{status}} heute',
-    statusOnDate: '{{status}} {{date}}',
+    statusToday: '{{status}}\nheute',
+    statusOnDate: '{{status}}\n{{date}}',
     rejectionReasons: {
       not_interested: 'Das Café hat kein Interesse',
       no_response: 'Das Café hat nicht geantwortet',
@@ -41,7 +41,7 @@ export const referralTexts: typeof englishTexts = {
       recommend: 'Du nennst das Café',
       recommendDetail: 'Wer es zuerst empfiehlt, bekommt die Prämie.',
       contact: 'Wir melden uns dort',
-      contactDetail: 'Zeig deine Einladung am Tresen, dann geht es schneller.',
+      contactDetail: 'Zeig deine Einladung an der Theke, dann geht es schneller.',
       earn: 'Es macht mit, du verdienst',
       earnDetail: 'Bezahl damit deinen Kaffee oder lass es dir per PayPal auszahlen.',
     },
@@ -77,7 +77,7 @@ export const referralTexts: typeof englishTexts = {
     },
     invitation: {
       title: 'Lade das Café ein',
-      hint: 'Zeig das am Tresen oder schick den Link. Das Café gibt den Code bei der Anmeldung ein.',
+      hint: 'Zeig das an der Theke oder schick den Link. Das Café gibt den Code bei der Anmeldung ein.',
       qrLabel: 'QR-Code der Einladung',
       codeLabel: 'Einladungscode',
       share: 'Einladung teilen',

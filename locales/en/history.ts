@@ -25,7 +25,6 @@ export const historyTexts = {
     refundedAmount: '{{refundedCents, euros}} refunded',
     emptyTitle: 'No orders yet',
     emptyMessage: 'Order ahead, skip the queue, and find every order and receipt here.',
-    findCafe: 'Find a café',
     noPastOrdersTitle: 'No past orders yet',
     noPastOrdersMessage: 'Once you have collected an order, you can rate and repeat it here.',
     noMatchTitle: 'No matching orders',

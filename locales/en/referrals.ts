@@ -19,8 +19,8 @@ export const referralTexts = {
       rejected: 'Rejected',
     },
     reopened: 'Reopened',
-    statusToday: '{{status}} today',
-    statusOnDate: '{{status}} {{date}}',
+    statusToday: '{{status}}\ntoday',
+    statusOnDate: '{{status}}\n{{date}}',
     rejectionReasons: {
       not_interested: 'The café is not interested',
       no_response: 'The café did not answer',

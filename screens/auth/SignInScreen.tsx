@@ -50,15 +50,15 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactNode {
       <ErrorBanner error={signIn.error} />
       <Button label={t('auth.signIn')} loading={signIn.isPending} onPress={submitForm} />
       <Button
-        label={t('auth.toSignUp')}
-        variant="secondary"
-        onPress={() => navigation.navigate('SignUp')}
-      />
-      <Button
         label={t('auth.forgotPassword')}
         variant="link"
         size="small"
         onPress={openPasswordReset}
+      />
+      <Button
+        label={t('auth.toSignUp')}
+        variant="secondary"
+        onPress={() => navigation.navigate('SignUp')}
       />
     </AuthLayout>
   );

@@ -62,11 +62,22 @@ export function OrderStatusScreen({ route, navigation }: ScreenProps<'OrderStatu
     return <PendingPaymentPage order={order} payment={payment} nextSlot={nextSlot} />;
   }
 
-  const footer = order.status === 'cancelled' && cartCafeId === order.cafeId && (
-    <Button label={t('pickup.backToCart')} onPress={() => navigation.popTo('Checkout')} />
-  );
+  const isVoid = order.status === 'cancelled' || order.status === 'refunded';
+  const nextStepButton =
+    cartCafeId === order.cafeId ? (
+      <Button label={t('pickup.backToCart')} onPress={() => navigation.popTo('Checkout')} />
+    ) : (
+      <Button
+        label={t('cafeDetail.findCafe')}
+        onPress={() => navigation.popTo('CustomerTabs', { screen: 'Discover' })}
+      />
+    );
   return (
-    <Screen title={t('pickup.title')} offlineBanner={!order.isActive} footer={footer}>
+    <Screen
+      title={t('pickup.title')}
+      offlineBanner={!order.isActive}
+      footer={isVoid && nextStepButton}
+    >
       <StatusHeadline order={order} />
       <OrderProgress status={order.status} />
       <PickupTicket order={order} />

@@ -111,7 +111,6 @@ export function OrdersScreen(): ReactNode {
             isFiltered={isFiltered}
             hasActiveOrders={activeOrders.length > 0}
             onResetFilter={() => changeFilter(DEFAULT_FILTER)}
-            onFindCafe={() => navigate('CustomerTabs', { screen: 'Discover' })}
           />
         }
       />

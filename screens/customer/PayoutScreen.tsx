@@ -18,6 +18,7 @@ import { useRequestPayout } from '@/hooks/wallet/useRequestPayout';
 import type { PayoutDetails } from '@/lib/referrals/formSchemas';
 import { useLocale } from '@/locales/useLocale';
 import type { Payout } from '@/types/payout';
+import type { ScreenProps } from '@/types/routes';
 
 function CancelDialog({ payout, onClose }: { payout: Payout; onClose: () => void }): ReactNode {
   const { t } = useLocale();
@@ -37,7 +38,7 @@ function CancelDialog({ payout, onClose }: { payout: Payout; onClose: () => void
   );
 }
 
-export function PayoutScreen(): ReactNode {
+export function PayoutScreen({ navigation }: ScreenProps<'Payout'>): ReactNode {
   const { t } = useLocale();
   const user = useUser();
   const creditSummary = useCreditSummary();
@@ -69,6 +70,7 @@ export function PayoutScreen(): ReactNode {
           availableCents={creditSummary.data.availableCents}
           suggestedEmail={lastPaidEmail ?? user.email}
           onSubmit={setDetailsToConfirm}
+          onRecommendCafe={() => navigation.navigate('NewReferral')}
         />
       )}
       {!!payouts.data?.length && <Section title={t('payouts.listTitle')} variant="heading" />}

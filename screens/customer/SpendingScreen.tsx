@@ -2,11 +2,11 @@ import type { BottomTabNavigationProp } from '@react-navigation/bottom-tabs';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
+import { FindCafeState } from '@/components/menu/FindCafeState';
 import { SpendingByCafe } from '@/components/spending/SpendingByCafe';
 import { SpendingChart } from '@/components/spending/SpendingChart';
 import { SpendingHero } from '@/components/spending/SpendingHero';
 import { Button } from '@/components/ui/Button';
-import { EmptyState } from '@/components/ui/EmptyState';
 import { QueryView } from '@/components/ui/QueryView';
 import { Screen } from '@/components/ui/Screen';
 import { CardsSkeleton } from '@/components/ui/Skeleton';
@@ -37,12 +37,11 @@ function SpendingOverview({ spending, storedTotals }: SpendingOverviewProps): Re
 
   if (periodTotals.orderCount === 0 && !hasEarlierPeriod && !hasLaterPeriod) {
     return (
-      <EmptyState
+      <FindCafeState
         illustration="latteMacchiato"
         icon="stats-chart"
         title={t('spending.emptyTitle')}
         message={t('spending.emptyMessage')}
-        action={{ label: t('history.findCafe'), onPress: () => navigation.navigate('Discover') }}
       />
     );
   }

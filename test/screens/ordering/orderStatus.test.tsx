@@ -61,6 +61,11 @@ test.each([
   expect(screen.queryByLabelText(/^Pickup code/)).toBeNull();
 });
 
+test('a refunded order offers to find a café', async () => {
+  await renderOrder(buildOrder({ status: 'refunded' }));
+  expect(await screen.findByRole('button', { name: 'Find a café' })).toBeVisible();
+});
+
 test('an unknown order says so', async () => {
   await renderOrder(null);
   expect(await screen.findByText('Order not found')).toBeVisible();

@@ -99,6 +99,12 @@ describe('Payout', () => {
     expect(await screen.findByText(/You need €5.70 more/)).toBeVisible();
   });
 
+  test('offers to recommend a café below the minimum', async () => {
+    setBalance(430);
+    await renderScreen(PayoutScreen);
+    expect(await screen.findByRole('button', { name: 'Recommend a café' })).toBeVisible();
+  });
+
   test('cancels a requested payout after a confirmation', async () => {
     payouts.watchOwnPayouts.mockReturnValue(createLiveQuery([buildPayout()]));
     await renderScreen(PayoutScreen);
