@@ -14,6 +14,10 @@ export const boardTexts: typeof englishTexts = {
     emptyMessage:
       'Lass die App geöffnet. Der Bildschirm bleibt an, und es klingelt, sobald jemand bestellt.',
     checkMenu: 'Heutige Karte prüfen',
+    closedTitle: 'Für heute geschlossen',
+    closedMessage:
+      'Heute kann niemand mehr bestellen. Du öffnest wieder am {{day}} um {{opensAt, time}}.',
+    checkHours: 'Öffnungszeiten prüfen',
     accepting: 'Annahme aktiv',
     notAccepting: 'Annahme aus',
     resume: 'Einschalten',
@@ -24,6 +28,7 @@ export const boardTexts: typeof englishTexts = {
     offlineDetail: 'Neue Bestellungen kommen nicht an. Prüfe WLAN oder mobile Daten.',
     newOrders_one: '{{count}} neue Bestellung',
     newOrders_other: '{{count}} neue Bestellungen',
+    show: 'Ansehen',
     markSeen: 'Gesehen',
     notUpdating: 'Die Bestellungen werden nicht mehr aktualisiert',
     lateCount: '{{lateCount}} zu spät',

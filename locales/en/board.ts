@@ -11,6 +11,10 @@ export const boardTexts = {
     emptyTitle: 'No orders yet today',
     emptyMessage: 'Leave the app open. The screen stays on, and it chimes when an order arrives.',
     checkMenu: 'Check today’s menu',
+    closedTitle: 'Closed for today',
+    closedMessage:
+      'Customers cannot order any more today. You open again on {{day}} at {{opensAt, time}}.',
+    checkHours: 'Check opening hours',
     accepting: 'Accepting orders',
     notAccepting: 'Orders stopped',
     resume: 'Resume',
@@ -20,6 +24,7 @@ export const boardTexts = {
     offlineDetail: 'New orders cannot arrive. Check Wi-Fi or mobile data.',
     newOrders_one: '{{count}} new order',
     newOrders_other: '{{count}} new orders',
+    show: 'Show',
     markSeen: 'Seen',
     notUpdating: 'The board has stopped updating',
     lateCount: '{{lateCount}} late',

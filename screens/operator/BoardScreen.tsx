@@ -20,7 +20,7 @@ export function BoardScreen(): ReactNode {
   if (cafe.data === null) {
     return (
       <Screen header="large" title={t('tabs.Board')}>
-        <EmptyBoard />
+        <EmptyBoard cafe={null} />
       </Screen>
     );
   }

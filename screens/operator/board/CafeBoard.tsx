@@ -30,6 +30,7 @@ import { BoardHeader } from './BoardHeader';
 import { EmptyBoard } from './EmptyBoard';
 import { HandOverSheet } from './HandOverSheet';
 import { TicketSheet } from './TicketSheet';
+import { useNewOrderToast } from './useNewOrderToast';
 
 type OpenSheet = { name: 'handOver'; ticket?: Ticket } | { name: 'details'; ticket: Ticket };
 
@@ -48,8 +49,9 @@ export function CafeBoard({ cafe }: { cafe: Cafe }): ReactNode {
   const [sheet, setSheet] = useState<OpenSheet | null>(null);
   const hasTickets = Object.values(board.data ?? {}).some((tickets) => tickets.length > 0);
 
-  // The board stays mounted behind the operator's other tabs, so both continue there.
+  // The board stays mounted behind the operator's other tabs, so these continue there.
   useChime(newTicketIds.size > 0);
+  useNewOrderToast(newTicketIds.size);
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
   // Loaded ahead, so that the first hand-over does not wait for it.
   useBottomSheetLibrary();
@@ -90,7 +92,7 @@ export function CafeBoard({ cafe }: { cafe: Cafe }): ReactNode {
       )}
       {board.data && !hasTickets && (
         <ScrollView contentContainerStyle={[styles.content, styles.centered, { paddingBottom }]}>
-          <EmptyBoard />
+          <EmptyBoard cafe={cafe} />
         </ScrollView>
       )}
       {!board.data && (

@@ -1,8 +1,10 @@
-import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { CameraView, useCameraPermissions } from 'expo-camera';
 import { useKeepAwake } from 'expo-keep-awake';
 import { AppState, Modal } from 'react-native';
 
+import { showToast } from '@/components/ui/Toast';
 import { RequestError } from '@/lib/api/requestError';
 import { encodePickupQr } from '@/lib/pickupQr';
 import { BoardScreen } from '@/screens/operator/BoardScreen';
@@ -14,13 +16,20 @@ import {
   watchCollectedTickets,
 } from '@/services/board/tickets';
 import { watchCafe, watchMenu } from '@/services/cafes';
-import { buildCafe, buildMenuItem, buildOrder, buildUser } from '@/test/support/builders';
+import {
+  buildCafe,
+  buildDailyHours,
+  buildMenuItem,
+  buildOrder,
+  buildUser,
+} from '@/test/support/builders';
 import type { Ticket } from '@/types/order';
 
 import { createLiveQuery } from '../support/createLiveQuery';
 import { renderScreen } from '../support/renderScreen';
 
 jest.mock('@/services/board/chime', () => ({ playChime: jest.fn() }));
+jest.mock('@/components/ui/Toast');
 jest.mock('@/services/board/tickets');
 jest.mock('@/services/cafes');
 jest.mock('expo-camera', () => ({ CameraView: jest.fn(), useCameraPermissions: jest.fn() }));
@@ -36,11 +45,26 @@ function setCameraPermission(permission: object) {
     .mockReturnValue([permission, jest.fn(), readCameraPermission] as never);
 }
 
-function renderBoard(tickets: Ticket[] = [ORDER], cafe = buildCafe()) {
+const Tab = createBottomTabNavigator();
+
+function BoardBehindAnotherTab() {
+  return (
+    <Tab.Navigator
+      initialRouteName="Other"
+      tabBar={() => null}
+      screenOptions={{ lazy: false, headerShown: false }}
+    >
+      <Tab.Screen name="Board" component={BoardScreen} />
+      <Tab.Screen name="Other">{() => null}</Tab.Screen>
+    </Tab.Navigator>
+  );
+}
+
+function renderBoard(tickets: Ticket[] = [ORDER], cafe = buildCafe(), Screen = BoardScreen) {
   jest.mocked(watchCafe).mockReturnValue(createLiveQuery(cafe));
   jest.mocked(watchActiveTickets).mockReturnValue(createLiveQuery(tickets));
   jest.mocked(watchCollectedTickets).mockReturnValue(createLiveQuery([]));
-  return renderScreen(BoardScreen, { user: buildUser({ role: 'operator', cafeId: cafe.id }) });
+  return renderScreen(Screen, { user: buildUser({ role: 'operator', cafeId: cafe.id }) });
 }
 
 async function pressButton(name: string) {
@@ -177,4 +201,22 @@ test('an empty board offers a retry if the menu fails to load', async () => {
   });
   await renderBoard([]);
   expect(await screen.findByRole('button', { name: 'Try again' })).toBeOnTheScreen();
+});
+
+test('an empty board names the next opening if the café is closed for the day', async () => {
+  await renderBoard([], buildCafe({ openingHours: buildDailyHours('07:00', '18:00', [1]) }));
+  expect(await screen.findByText(/You open again on Mon.*11 Jan at 07:00/)).toBeOnTheScreen();
+});
+
+test('a new order shows a toast while another tab is open', async () => {
+  await renderBoard([buildOrder({ id: 'unseen-order' })], buildCafe(), BoardBehindAnotherTab);
+  await waitFor(() =>
+    expect(showToast).toHaveBeenCalledWith(expect.objectContaining({ title: '1 new order' })),
+  );
+});
+
+test('a new order shows no toast while the board is open', async () => {
+  await renderBoard([buildOrder({ id: 'unseen-order' })]);
+  await screen.findByText('1 new order');
+  expect(showToast).not.toHaveBeenCalled();
 });

@@ -7,6 +7,7 @@ import { AdminPromotionsScreen } from '@/screens/admin/AdminPromotionsScreen';
 import { PromotionEditorScreen } from '@/screens/operator/PromotionEditorScreen';
 import { PromotionsScreen } from '@/screens/operator/PromotionsScreen';
 import { fetchPromotionPage, savePromotion, setPromotionActive } from '@/services/promotions';
+import { queryClient } from '@/store/queryClient';
 import { buildPromotion } from '@/test/support/builders';
 import type { Promotion } from '@/types/promotion';
 
@@ -27,6 +28,11 @@ function mockPromotions(items: Promotion[]) {
   jest.mocked(fetchPromotionPage).mockResolvedValue({ items, nextCursor: null });
 }
 
+/** A mutation renders once more after its service call; the test must not end before that. */
+function waitForMutations() {
+  return waitFor(() => expect(queryClient.isMutating()).toBe(0));
+}
+
 describe('the list', () => {
   test('shows how often a promotion was used', async () => {
     mockPromotions([buildPromotion({ useCount: 12 })]);
@@ -38,6 +44,7 @@ describe('the list', () => {
     mockPromotions([buildPromotion()]);
     await renderScreen(PromotionsScreen, { user: OPERATOR });
     await pressControl('switch', 'Switched on: MORGEN10');
+    await waitForMutations();
     expect(jest.mocked(setPromotionActive).mock.lastCall?.[0]).toEqual({
       scope: 'cafe',
       promotionId: 'promotion-1',
@@ -73,6 +80,7 @@ describe('the editor', () => {
     await waitFor(() =>
       expect(jest.mocked(savePromotion).mock.lastCall?.[0].endsAt).toBe('2027-02-14'),
     );
+    await waitForMutations();
   });
 
   test('shows the refusal of a code in use and keeps the typed code', async () => {
