@@ -57,6 +57,8 @@ export function ColumnPager({
           horizontal
           pagingEnabled
           showsHorizontalScrollIndicator={false}
+          // Rotation changes the page width, and the native scroll offset does not follow it.
+          onContentSizeChange={() => showPage(pageIndex)}
           scrollEventThrottle={16}
           onScroll={({ nativeEvent: { contentOffset } }) =>
             setPageIndex(Math.round(contentOffset.x / pageSize.width))

@@ -47,7 +47,17 @@ export function PinPicker({
       aria-label={t('cafeProfile.movePin')}
       onRequestClose={onClose}
     >
-      <View style={[styles.page, { paddingTop: insets.top, paddingBottom: insets.bottom }]}>
+      <View
+        style={[
+          styles.page,
+          {
+            paddingTop: insets.top,
+            paddingBottom: insets.bottom,
+            paddingLeft: insets.left,
+            paddingRight: insets.right,
+          },
+        ]}
+      >
         <Column grow gap="md" style={styles.content}>
           <Row align="flex-start">
             <Column grow>

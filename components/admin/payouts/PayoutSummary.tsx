@@ -7,23 +7,9 @@ import type { Payout } from '@/types/payout';
 
 import { Banner } from '../../ui/Banner';
 import { Card } from '../../ui/Card';
-import { Column } from '../../ui/Stack';
-import { Text } from '../../ui/Text';
 import { Timeline, type TimelineEntry } from '../../ui/Timeline';
 import { PAYOUT_TONES } from '../../wallet/payoutTones';
-
-function LabeledValue({ label, value }: { label: string; value: string }): ReactNode {
-  return (
-    <Column>
-      <Text variant="support" color="muted">
-        {label}
-      </Text>
-      <Text selectable variant="strong">
-        {value}
-      </Text>
-    </Column>
-  );
-}
+import { LabeledValue } from '../LabeledValue';
 
 export function PayoutSummary({ payout }: { payout: Payout }): ReactNode {
   const { t, language } = useLocale();

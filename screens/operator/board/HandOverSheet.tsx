@@ -33,6 +33,8 @@ export function HandOverSheet({ ticketId, onClose }: HandOverSheetProps): ReactN
   const typedCode = decodePickupQr(lastCode) ? undefined : lastCode;
 
   const submitCode = (code: string, markReady = false): void => {
+    // A second call would replace the result of the first, whose order is then already collected.
+    if (collectOrder.isPending) return;
     setIsForeignQr(false);
     collectOrder.mutate(
       { code, markReady },

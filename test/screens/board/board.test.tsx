@@ -1,5 +1,5 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { CameraView, useCameraPermissions } from 'expo-camera';
 import { useKeepAwake } from 'expo-keep-awake';
 import { AppState, Modal } from 'react-native';
@@ -25,6 +25,7 @@ import {
 } from '@/test/support/builders';
 import type { Ticket } from '@/types/order';
 
+import { pressButton } from '../cafe/editorSteps';
 import { createLiveQuery } from '../support/createLiveQuery';
 import { renderScreen } from '../support/renderScreen';
 
@@ -65,10 +66,6 @@ function renderBoard(tickets: Ticket[] = [ORDER], cafe = buildCafe(), Screen = B
   jest.mocked(watchActiveTickets).mockReturnValue(createLiveQuery(tickets));
   jest.mocked(watchCollectedTickets).mockReturnValue(createLiveQuery([]));
   return renderScreen(Screen, { user: buildUser({ role: 'operator', cafeId: cafe.id }) });
-}
-
-async function pressButton(name: string) {
-  await userEvent.press(await screen.findByRole('button', { name }));
 }
 
 async function scanQrCode(data: string) {
@@ -219,4 +216,15 @@ test('a new order shows no toast while the board is open', async () => {
   await renderBoard([buildOrder({ id: 'unseen-order' })]);
   await screen.findByText('1 new order');
   expect(showToast).not.toHaveBeenCalled();
+});
+
+test('a short code is not sent while a scan is being checked', async () => {
+  jest.mocked(collectOrder).mockReturnValue(new Promise(() => {}));
+  await renderBoard();
+  await pressButton('Scan or enter code');
+  await screen.findByLabelText('Switch camera');
+  await scanQrCode(encodePickupQr(ORDER));
+  await screen.findByText('Checking the code');
+  await act(async () => fireEvent.changeText(screen.getByLabelText('4-digit pickup code'), '1234'));
+  expect(collectOrder).toHaveBeenCalledTimes(1);
 });
