@@ -14,11 +14,13 @@ import { useSessionStore } from '@/store/sessionStore';
 import type { PushMessage } from '@/types/push';
 
 import { CustomerSession } from './CustomerSession';
-import { openPath } from './navigation/linking';
+import { isPathOpen, openPath } from './navigation/linking';
 import { Navigation } from './navigation/Navigation';
 
 function showPushMessage({ title, body, path }: PushMessage): void {
-  const action = { label: i18n.t('kit.open'), onPress: () => openPath(path) };
+  const action = isPathOpen(path)
+    ? undefined
+    : { label: i18n.t('kit.open'), onPress: () => openPath(path) };
   showToast({ title, message: body, tone: 'accent', icon: 'notifications', action });
 }
 

@@ -1,6 +1,7 @@
 import {
   createNavigationContainerRef,
   getActionFromState,
+  getPathFromState,
   getStateFromPath,
   type LinkingOptions,
 } from '@react-navigation/native';
@@ -82,6 +83,11 @@ export function canOpenPath(path: string): boolean {
     navigationRef.isReady() &&
     !!navigationRef.getRootState()?.routeNames.includes(routeName)
   );
+}
+
+export function isPathOpen(path: string): boolean {
+  const state = navigationRef.isReady() ? navigationRef.getRootState() : undefined;
+  return !!state && getPathFromState(state, LINK_CONFIG) === path;
 }
 
 export function openPath(path: string): void {
