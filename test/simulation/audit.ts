@@ -68,13 +68,13 @@ async function countBalanceMismatches({ db }: TestServer, orders: Order[], payou
   }).length;
 }
 
-/** A failed transaction may leave budget reserved, but no discount may exceed the reservations. */
+/** A promotion's counters must equal a recount of its orders and stay within its budget. */
 async function countPromotionMismatches(server: TestServer, orders: Order[]) {
   const promotions = await server.readCollection('promotions');
-  return promotions.filter(({ id, useCount, discountedCents: reservedCents, budgetCents }) => {
+  return promotions.filter(({ id, useCount, discountedCents, budgetCents }) => {
     const uses = orders.filter((order) => order.promotionId === id && !isVoid(order));
     const spentCents = sumBy(uses, (order) => order.discountCents);
-    return useCount !== uses.length || spentCents > Math.min(reservedCents, budgetCents);
+    return useCount !== uses.length || discountedCents !== spentCents || spentCents > budgetCents;
   }).length;
 }
 

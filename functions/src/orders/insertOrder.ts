@@ -8,8 +8,9 @@ import type { Promotion } from '@/types/promotion';
 import { getOrders, getUsers } from '../core/collections';
 import { requireCredit } from '../credit/ledger';
 import { writeOrderCredit } from '../credit/orderCredit';
+import { type ReleaseReservation, runWithReservedBudget } from './budgetReservations';
 import { retryOnClaimConflict } from './claims';
-import { countPromotionUse, hasCustomerUsesLeft, runWithReservedBudget } from './promotionUses';
+import { countPromotionUse, hasCustomerUsesLeft } from './promotionUses';
 import { claimSlotHold } from './slotHolds';
 import {
   getUnpaidOrderList,
@@ -56,11 +57,15 @@ export function insertOrder(
   cafe: Cafe,
   promotion: Promotion | null,
 ): Promise<Order> {
-  const commitOrder = (): Promise<Order> =>
+  const commitOrder = (releaseReservation?: ReleaseReservation): Promise<Order> =>
     retryOnClaimConflict(() =>
-      db.runTransaction((transaction) => writeNewOrder(db, transaction, draft, cafe, promotion)),
+      db.runTransaction(async (transaction) => {
+        const order = await writeNewOrder(db, transaction, draft, cafe, promotion);
+        releaseReservation?.(transaction);
+        return order;
+      }),
     );
   return promotion?.cafeId === null
-    ? runWithReservedBudget(db, promotion, draft.discountCents, commitOrder)
+    ? runWithReservedBudget(db, promotion, draft, commitOrder)
     : commitOrder();
 }

@@ -29,7 +29,8 @@ export async function writePromotion(
 
   for (const claim of previousClaims) transaction.delete(claim);
   if (!hasEnded) writeClaim(db, transaction, promotion);
-  transaction.set(getPromotions(db).doc(promotion.id), promotion);
+  // Merging keeps the budget reservations of checkouts in progress.
+  transaction.set(getPromotions(db).doc(promotion.id), promotion, { merge: true });
   transaction.set(getOffersDocument(db, promotion.cafeId), { offers }, { merge: true });
 }
 

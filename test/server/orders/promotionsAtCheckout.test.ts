@@ -139,6 +139,42 @@ describe('an app-wide promotion', () => {
   });
 });
 
+describe('an app-wide budget for one order', () => {
+  beforeEach(() => seedPromotions({ ...APP_WIDE, budgetCents: 64 }));
+  afterEach(() => jest.restoreAllMocks());
+
+  /** Wraps the next transaction that can write, which is the one that stores the order. */
+  function interceptCommit(intercept: (commit: () => Promise<unknown>) => Promise<unknown>) {
+    const runTransaction = server.db.runTransaction.bind(server.db);
+    const spy = jest.spyOn(server.db, 'runTransaction');
+    spy.mockImplementation((updateFunction, options) => {
+      if (options?.readOnly) return runTransaction(updateFunction, options);
+      spy.mockRestore();
+      return intercept(() => runTransaction(updateFunction));
+    });
+  }
+
+  test('is free again five minutes after a checkout crashed', async () => {
+    interceptCommit(() => Promise.reject(new Error('Simulated crash')));
+    await expect(flow.placeOrder(WITH_CODE)).rejects.toThrow('Simulated crash');
+    server.setTime(toInstant('08:05'));
+    expect((await flow.placeOrder(WITH_CODE)).discountCents).toBe(64);
+  });
+
+  test('stays spent when the SDK repeats a commit whose reply was lost', async () => {
+    interceptCommit((commit) => commit().then(commit));
+    await flow.placeOrder(WITH_CODE);
+    await expectRefusal(flow.placeOrder(WITH_CODE, OTHER_CUSTOMERS[0]), 'promo_code_exhausted');
+  });
+
+  test('serves both requests of a double tap', async () => {
+    const request = buildOrderRequest(WITH_CODE);
+    const checkouts = [flow.placeOrder(request), flow.placeOrder(request)];
+    expect(await collectOutcomes(checkouts)).toEqual(['ok', 'ok']);
+    expect(await readPromotion()).toMatchObject({ useCount: 1, discountedCents: 64 });
+  });
+});
+
 describe('the use count', () => {
   test('includes a replayed request once', async () => {
     await seedPromotions({});
