@@ -95,11 +95,11 @@ export function installFaultInjector(server: TestServer, scheduler: Scheduler, r
     }
   }
 
-  function scheduleWebhooks({ canDrop = true } = {}) {
+  function scheduleWebhooks() {
     for (const delivery of server.paypal.takeWebhooks()) {
       if (drawFault('forged_webhook', 0.05))
         scheduler.scheduleAction(1, () => deliverForgedWebhook(delivery));
-      if (canDrop && drawFault('missing_webhook', 0.5)) continue;
+      if (drawFault('missing_webhook', 0.5)) continue;
       const delayMinutes = drawFault('late_webhook', 0.3) ? random.nextInteger(2, 10) : 1;
       scheduler.scheduleAction(delayMinutes, () => deliverWebhook(delivery));
       if (drawFault('double_webhook', 0.15))

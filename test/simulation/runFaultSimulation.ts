@@ -20,7 +20,8 @@ const ORDERS_PER_CAFE = 5;
 const CHECKOUT_MINUTES = 3;
 const FAULT_MINUTES = 25;
 const MAX_MINUTES = 90;
-const SETTLING_DAYS = 8;
+/** Longer than the period in which a finished order is checked for refunds. */
+const SETTLING_DAYS = 31;
 
 async function seedParticipants(server: TestServer, orderCount: number) {
   const cafeOverrides = createRange(Math.ceil(orderCount / ORDERS_PER_CAFE)).map((index) => ({

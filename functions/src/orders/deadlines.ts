@@ -1,5 +1,5 @@
-import { addDays, getBerlinInstant, HOUR_MS, MINUTE_MS } from '@/lib/berlinTime';
-import { PAYMENT_TIMEOUT_MINUTES } from '@/lib/orderLimits';
+import { addDays, DAY_MS, getBerlinInstant, HOUR_MS, MINUTE_MS } from '@/lib/berlinTime';
+import { getPaymentDeadline } from '@/lib/ordering/paymentDeadline';
 import type { Order } from '@/types/order';
 
 /** Shorter than the job's period, so that a polled order is due on every run. */
@@ -8,8 +8,11 @@ const POLL_INTERVAL_MS = 30_000;
 /** Longer than any function invocation plus PayPal's processing of its request. */
 const CAPTURE_REQUEST_LIFETIME_MS = 15 * MINUTE_MS;
 
+/** At these delays after `pickupAt`, PayPal is asked for refunds whose webhook never arrived. */
+const REFUND_CHECK_DELAYS_MS = [DAY_MS, 30 * DAY_MS];
+
 export function isPaymentExpired(order: Order, now: number): boolean {
-  return now >= order.createdAt + PAYMENT_TIMEOUT_MINUTES * MINUTE_MS;
+  return now >= getPaymentDeadline(order);
 }
 
 /** An order can be collected until the end of its day, and for an hour after its slot. */
@@ -27,11 +30,17 @@ export function getNextPollAt(pendingSince: number, now: number): number {
   return now + Math.min(Math.round((now - pendingSince) / 4), HOUR_MS);
 }
 
+function getNextRefundCheckAt({ pickupAt }: Order, now: number): number | null {
+  const checkTimes = REFUND_CHECK_DELAYS_MS.map((delayMs) => pickupAt + delayMs);
+  return checkTimes.find((checkAt) => checkAt > now) ?? null;
+}
+
 function getDueAt(order: Order, now: number): number | null {
   if (order.refund?.state === 'owed') return order.refund.nextAttemptAt;
   if (order.status === 'pending_payment') return now;
   if (order.isActive) return getCollectionDeadline(order);
   if (order.paymentState === 'capture_pending') return getNextPollAt(order.createdAt, now);
+  if (order.paymentState === 'captured' && !order.refund) return getNextRefundCheckAt(order, now);
   return getCaptureRequestDeadline(order);
 }
 

@@ -1,4 +1,5 @@
-import type { Transaction } from 'firebase-admin/firestore';
+import { isDeepStrictEqual } from 'node:util';
+import type { Firestore, Transaction } from 'firebase-admin/firestore';
 
 import { RequestError } from '@/lib/api/requestError';
 import { collectionPaths } from '@/lib/collectionPaths';
@@ -23,6 +24,15 @@ function isVoid({ status }: Order): boolean {
   return status === 'cancelled' || status === 'refunded';
 }
 
+/** Only a paid order has a ticket, and only a change that the café can see rewrites it. */
+function writeTicket(db: Firestore, transaction: Transaction, before: Order, after: Order): void {
+  if (after.statusTimes.paid === undefined) return;
+  const ticket = ticketSchema.parse(after);
+  const previousTicket = ticketSchema.parse({ ...before, revision: after.revision });
+  if (isDeepStrictEqual(ticket, previousTicket)) return;
+  transaction.set(db.collection(collectionPaths.tickets(after.cafeId)).doc(after.id), ticket);
+}
+
 async function writeOrder(
   { db, now }: ServerContext,
   transaction: Transaction,
@@ -38,10 +48,7 @@ async function writeOrder(
     revision: before.revision + 1,
   };
   transaction.set(getOrders(db).doc(after.id), after);
-  if (after.statusTimes.paid !== undefined) {
-    const tickets = db.collection(collectionPaths.tickets(after.cafeId));
-    transaction.set(tickets.doc(after.id), ticketSchema.parse(after));
-  }
+  writeTicket(db, transaction, before, after);
   // Anonymizing an order must not subtract it from the customer's totals.
   writeTotals(db, transaction, { ...before, customerId: after.customerId }, after);
   if (after.slotHoldId !== before.slotHoldId) releaseSlotHold(db, transaction, before);

@@ -68,7 +68,8 @@ export async function validateCheckout(
   const [{ cafe, items }, codePromotion, automaticPromotions] = await Promise.all([
     readCafeAndItems(context.db, request),
     resolvePromoCode(context, customerId, request.cafeId, request.promoCode),
-    findAutomaticPromotions(context, customerId, request.cafeId),
+    // A typed code replaces every automatic promotion.
+    request.promoCode?.trim() ? [] : findAutomaticPromotions(context, customerId, request.cafeId),
   ]);
   requireValidSlot(cafe, request.pickupAt, now);
   const lines = resolveLines(request.lines, items, getBerlinDate(now));

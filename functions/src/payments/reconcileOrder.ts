@@ -128,6 +128,8 @@ async function reconcilePayment(context: ServerContext, order: Order): Promise<O
     });
   }
   const state = await context.paypal.getOrder(order.paypalOrderId);
+  const hasUnrefundedCapture = state.status === 'has_capture' && state.capture.refundedCents === 0;
+  if (order.paymentState === 'captured' && hasUnrefundedCapture) return order;
   return state.status === 'approved' && order.status === 'pending_payment'
     ? captureApprovedOrder(context, order, order.paypalOrderId)
     : recordObservation(context, { order, requestedAt, state });

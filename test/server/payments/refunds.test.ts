@@ -1,4 +1,4 @@
-import { MINUTE_MS } from '@/lib/berlinTime';
+import { DAY_MS, MINUTE_MS } from '@/lib/berlinTime';
 
 import { ADMIN, expectRefusal, setUpOrderTests } from '../orders/support/setUpOrderTests';
 
@@ -160,6 +160,24 @@ describe('a refund made inside PayPal', () => {
     await flow.deliverWebhooks();
     expect(await flow.readOrder(order)).toMatchObject({ status: 'collected', refundedCents: 210 });
     expect(await readDailyTotals()).toMatchObject({ revenueCents: 430, refundedCents: 210 });
+  });
+
+  test('shows a day after the pickup if its webhook is lost', async () => {
+    const order = await flow.createCollectedOrder();
+    server.paypal.refundInDashboard(order.id, 210);
+    server.setTime(order.pickupAt + DAY_MS);
+    await server.runJobs();
+    expect((await flow.readOrder(order)).refundedCents).toBe(210);
+  });
+
+  test('shows after 30 days if it follows the first check and its webhook is lost', async () => {
+    const order = await flow.createCollectedOrder();
+    server.setTime(order.pickupAt + DAY_MS);
+    await server.runJobs();
+    server.paypal.refundInDashboard(order.id, 210);
+    server.setTime(order.pickupAt + 30 * DAY_MS);
+    await server.runJobs();
+    expect(await flow.readOrder(order)).toMatchObject({ refundedCents: 210, nextCheckAt: null });
   });
 
   test.each([210, 640])('of %i cents lets a later rejection complete', async (amountCents) => {
