@@ -46,7 +46,6 @@ const paymentStateSchema = z.enum([
   /** PayPal was not needed, or the order ended without a charge. */
   'not_charged',
 ]);
-export type PaymentState = z.infer<typeof paymentStateSchema>;
 
 const cancelReasonSchema = z.enum([
   'payment_declined',
@@ -58,7 +57,6 @@ const cancelReasonSchema = z.enum([
 export type CancelReason = z.infer<typeof cancelReasonSchema>;
 
 export const rejectReasonSchema = z.enum(['sold_out', 'too_busy', 'closing_early', 'other']);
-export type RejectReason = z.infer<typeof rejectReasonSchema>;
 
 const refundSchema = z.object({
   reason: z.enum([

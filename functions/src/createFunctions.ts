@@ -13,6 +13,9 @@ import { createPaymentEndpoints } from './payments/endpoints';
 import { runScheduledJobs } from './scheduledJobs';
 import { createTileEndpoints } from './tiles/endpoints';
 
+/** The default of 256 MiB leaves too little for the 80 requests that an instance serves at once. */
+const INSTANCE_MEMORY = '512MiB';
+
 /**
  * Returns every Cloud Function by name. `createAdapters` runs on the first invocation, because
  * secrets are not readable while the CLI loads the module to list its functions.
@@ -29,7 +32,10 @@ export function createFunctions(
     }
     return context;
   };
-  const setup: EndpointSetup = { getContext, options: { region: FUNCTIONS_REGION, secrets } };
+  const setup: EndpointSetup = {
+    getContext,
+    options: { region: FUNCTIONS_REGION, memory: INSTANCE_MEMORY, secrets },
+  };
 
   const callableEndpoints = Object.entries(callables).map(([name, callable]) => [
     name,

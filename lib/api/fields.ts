@@ -14,8 +14,6 @@ export const documentIdSchema = z.string().regex(/^[A-Za-z0-9][\w-]{0,127}$/);
 /** Epoch milliseconds before the year 2100. */
 export const instantSchema = z.number().int().min(0).max(Date.UTC(2100, 0));
 
-export const dateSchema = z.string().date();
-
 export const monthSchema = z.string().regex(/^20\d\d-(0[1-9]|1[0-2])$/);
 
 interface TextRules {

@@ -1,3 +1,4 @@
+import type { MemoryOption } from 'firebase-functions/options';
 import type { SecretParam } from 'firebase-functions/params';
 
 import type { ServerContext } from './context';
@@ -6,5 +7,5 @@ import type { ServerContext } from './context';
 export interface EndpointSetup {
   /** Call it per invocation: secrets are not readable while the module loads. */
   getContext: () => ServerContext;
-  options: { region: string; secrets: SecretParam[] };
+  options: { region: string; memory: MemoryOption; secrets: SecretParam[] };
 }

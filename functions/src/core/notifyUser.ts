@@ -12,7 +12,7 @@ import type { ServerContext } from './context';
 
 const DELIVERY_TIMEOUT_MS = 3000;
 
-export interface Notification {
+interface Notification {
   push: PushMessage;
   mail?: Omit<MailMessage, 'to'>;
 }

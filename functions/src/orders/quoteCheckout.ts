@@ -18,7 +18,7 @@ export async function quoteCheckout(
   { cafeId, promoCode }: CallableRequest<'quoteCheckout'>,
 ): Promise<CheckoutQuote> {
   const [fullSlots, automaticPromotions, codePromotion] = await Promise.all([
-    requireCafe(context.db, cafeId).then((cafe) => findFullSlots(context.db, cafe)),
+    requireCafe(context.db, cafeId).then((cafe) => findFullSlots(context.db, cafe, context.now())),
     findAutomaticPromotions(context, customer.id, cafeId),
     resolvePromoCode(context, customer.id, cafeId, promoCode),
   ]);

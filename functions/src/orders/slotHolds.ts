@@ -18,10 +18,13 @@ export function requireValidSlot(cafe: Cafe, pickupAt: number, now: number): voi
   if (!slots.includes(pickupAt)) throw new RequestError('slot_invalid');
 }
 
-export async function findFullSlots(db: Firestore, cafe: Cafe): Promise<number[]> {
+export async function findFullSlots(db: Firestore, cafe: Cafe, now: number): Promise<number[]> {
   const { slotCapacity } = cafe;
   if (slotCapacity === null) return [];
-  const { docs } = await queryActiveOrders(db, 'cafeId', cafe.id).select('pickupAt').get();
+  const { docs } = await queryActiveOrders(db, 'cafeId', cafe.id)
+    .where('pickupAt', '>=', now)
+    .select('pickupAt')
+    .get();
   return [...groupBy(docs, (document): number => document.get('pickupAt'))]
     .filter(([, orders]) => orders.length >= slotCapacity)
     .map(([pickupAt]) => pickupAt);
