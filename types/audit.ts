@@ -12,7 +12,8 @@ export type AuditAction =
   | 'cafe_suspended'
   | 'cafe_reinstated'
   | 'statement_settled'
-  | 'promotion_saved';
+  | 'promotion_saved'
+  | 'promotion_deleted';
 
 /** One admin action on one record. */
 export interface AuditEntry {

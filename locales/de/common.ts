@@ -100,6 +100,7 @@ export const commonErrors: Record<CommonErrorReason, string> = {
   unauthenticated: 'Bitte melde dich neu an.',
   forbidden: 'Dein Konto darf das nicht.',
   invalid_request: 'Einige Angaben sind ungültig. Bitte prüfe sie.',
+  admin_own_record: 'Dieses Geld ginge an dich. Bitte einen anderen Admin, das zu entscheiden.',
   rate_limited: 'Zu viele Versuche. Warte eine Minute und versuche es noch einmal.',
   cafe_required: 'Richte zuerst dein Café ein.',
   cafe_not_found: 'Dieses Café ist nicht mehr bei Vorbohne.',

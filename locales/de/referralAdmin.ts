@@ -20,6 +20,7 @@ export const referralAdminTexts: typeof englishTexts = {
       cafe_reinstated: 'Café entsperrt',
       statement_settled: 'Abrechnung beglichen',
       promotion_saved: 'Aktion gespeichert',
+      promotion_deleted: 'Aktion gelöscht',
     },
   },
   leads: {

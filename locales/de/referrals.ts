@@ -113,6 +113,8 @@ export const referralErrors: Record<ReferralErrorReason, string> = {
   lead_state_changed: 'Diese Empfehlung hat sich inzwischen geändert. Prüfe ihren Status.',
   cafe_predates_referral:
     '{{cafeName}} hat sich vor dieser Empfehlung angemeldet, daher gibt es keine Prämie.',
+  similar_lead_rewarded:
+    'Für {{cafeName}} wurde schon eine Prämie gezahlt. Ist dies ein anderes Café, verknüpfe beide Empfehlungen mit ihren Cafés. Sonst lehne diese als Duplikat ab.',
   cafe_already_rewarded: 'Für {{cafeName}} wurde schon eine Prämie gezahlt.',
   invitation_unknown: 'Diesen Einladungscode gibt es nicht. Prüfe ihn oder lass das Feld leer.',
   invitation_used: 'Dieser Einladungscode wurde schon verwendet. Du kannst ohne ihn weitermachen.',
@@ -120,5 +122,7 @@ export const referralErrors: Record<ReferralErrorReason, string> = {
   payout_below_minimum: 'Auszahlungen sind ab 10 € möglich.',
   payout_above_balance: 'Das ist mehr als dein verfügbares Guthaben.',
   payout_not_found: 'Diese Auszahlung wurde nicht gefunden.',
+  too_many_payout_requests:
+    'Du kannst in 24 Stunden {{maxCount}} Auszahlungen anfordern. Versuche es morgen wieder.',
   payout_state_changed: 'Diese Auszahlung hat sich inzwischen geändert. Prüfe ihren Status.',
 };

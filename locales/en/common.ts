@@ -92,6 +92,7 @@ export const commonErrors: Record<CommonErrorReason, string> = {
   unauthenticated: 'Please sign in again.',
   forbidden: 'Your account is not allowed to do this.',
   invalid_request: 'Some of these details are not valid. Please check them.',
+  admin_own_record: 'This money would go to you. Ask another admin to decide.',
   rate_limited: 'Too many attempts. Wait a minute and try again.',
   cafe_required: 'Set up your café first.',
   cafe_not_found: 'This café is not on Vorbohne any more.',

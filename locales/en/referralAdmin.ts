@@ -15,6 +15,7 @@ const auditActions: Record<AuditAction, string> = {
   cafe_reinstated: 'Reinstated the café',
   statement_settled: 'Marked a statement as paid',
   promotion_saved: 'Saved the promotion',
+  promotion_deleted: 'Deleted the promotion',
 };
 
 export const referralAdminTexts = {

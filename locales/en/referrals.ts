@@ -109,6 +109,8 @@ export const referralErrors: Record<ReferralErrorReason, string> = {
   lead_not_found: 'This referral was not found.',
   lead_state_changed: 'This referral has changed in the meantime. Check its status.',
   cafe_predates_referral: '{{cafeName}} signed up before this referral, so it earns no reward.',
+  similar_lead_rewarded:
+    'A reward has already been paid for {{cafeName}}. If this is another café, link both referrals to their cafés. Otherwise reject this one as a duplicate.',
   cafe_already_rewarded: 'A reward has already been paid for {{cafeName}}.',
   invitation_unknown: 'This invitation code does not exist. Check it or leave the field empty.',
   invitation_used: 'This invitation code has already been used. You can continue without it.',
@@ -116,5 +118,6 @@ export const referralErrors: Record<ReferralErrorReason, string> = {
   payout_below_minimum: 'Payouts start at €10.',
   payout_above_balance: 'That is more than your available credit.',
   payout_not_found: 'This payout was not found.',
+  too_many_payout_requests: 'You can request {{maxCount}} payouts in 24 hours. Try again tomorrow.',
   payout_state_changed: 'This payout has changed in the meantime. Check its status.',
 };

@@ -45,3 +45,8 @@ export async function requireAdmin(context: ServerContext, caller: Caller): Prom
   if (!actor.isAdmin) throw new RequestError('forbidden');
   return actor;
 }
+
+/** Refuses an admin's decision on money that the admin would receive. */
+export function requireOtherRecipient(admin: Actor, recipientId: string | null): void {
+  if (recipientId === admin.id) throw new RequestError('admin_own_record');
+}

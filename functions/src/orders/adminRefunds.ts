@@ -3,7 +3,7 @@ import { collectionPaths } from '@/lib/collectionPaths';
 import { markRefunded } from '@/lib/orderStates';
 
 import { writeAuditEntry } from '../core/audit';
-import type { Actor } from '../core/authorization';
+import { type Actor, requireOtherRecipient } from '../core/authorization';
 import type { ServerContext } from '../core/context';
 import { settleRefund } from '../payments/settleRefund';
 import { updateOrder } from './updateOrder';
@@ -15,6 +15,7 @@ export async function refundOrder(
 ): Promise<CallableResponse<'refundOrder'>> {
   const order = await updateOrder(context, orderId, (current, transaction) => {
     if (current.status === 'refunded') return current;
+    requireOtherRecipient(admin, current.customerId);
     writeAuditEntry(context, transaction, admin, {
       recordPath: `${collectionPaths.orders}/${orderId}`,
       action: 'order_refunded',

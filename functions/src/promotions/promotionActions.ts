@@ -36,17 +36,18 @@ async function readOwnPromotion(
   return promotion;
 }
 
-async function writeAuditedPromotion(
+/** Only app-wide promotions are an admin's records. */
+function auditPromotion(
   context: ServerContext,
   transaction: Transaction,
   actor: Actor,
   promotion: Promotion,
-): Promise<void> {
-  await writePromotion(context, transaction, promotion);
+  action: 'promotion_saved' | 'promotion_deleted',
+): void {
   if (promotion.cafeId !== null) return;
   writeAuditEntry(context, transaction, actor, {
     recordPath: `${collectionPaths.promotions}/${promotion.id}`,
-    action: 'promotion_saved',
+    action,
     detail: promotion.code ?? '',
   });
 }
@@ -72,7 +73,8 @@ export function savePromotion(
       discountedCents: previous?.discountedCents ?? 0,
       createdAt: previous?.createdAt ?? context.now(),
     };
-    await writeAuditedPromotion(context, transaction, actor, promotion);
+    await writePromotion(context, transaction, promotion);
+    auditPromotion(context, transaction, actor, promotion, 'promotion_saved');
     return { promotion };
   });
 }
@@ -87,7 +89,8 @@ export function setPromotionActive(
     const previous = await readOwnPromotion(context, transaction, cafeId, promotionId);
     if (!previous) throw new RequestError('promotion_not_found');
     const promotion = { ...previous, active };
-    await writeAuditedPromotion(context, transaction, actor, promotion);
+    await writePromotion(context, transaction, promotion);
+    auditPromotion(context, transaction, actor, promotion, 'promotion_saved');
     return { promotion };
   });
 }
@@ -101,8 +104,10 @@ export function deletePromotion(
   const cafeId = authorizeScope(actor, scope);
   return context.db.runTransaction(async (transaction) => {
     const promotion = await readOwnPromotion(context, transaction, cafeId, promotionId);
-    if (promotion && promotion.useCount > 0) throw new RequestError('promotion_already_used');
-    if (promotion) await removePromotion(context, transaction, promotion);
+    if (!promotion) return { promotionId };
+    if (promotion.useCount > 0) throw new RequestError('promotion_already_used');
+    await removePromotion(context, transaction, promotion);
+    auditPromotion(context, transaction, actor, promotion, 'promotion_deleted');
     return { promotionId };
   });
 }

@@ -8,7 +8,7 @@ import type { Cafe } from '@/types/cafe';
 import type { Lead, ReferralEvent, ReferralStatus } from '@/types/referral';
 
 import { writeAuditEntry } from '../core/audit';
-import type { Actor } from '../core/authorization';
+import { type Actor, requireOtherRecipient } from '../core/authorization';
 import { getCafes } from '../core/collections';
 import type { ServerContext } from '../core/context';
 import { writeCreditEntry } from '../credit/ledger';
@@ -16,6 +16,7 @@ import { createIndexEntry } from '../tiles/createIndexEntry';
 import { getCafeRewards, getLeads, getReferrals } from './collections';
 import { findLinkConflict } from './linkConflict';
 import { findCafeByName } from './partnerCafes';
+import { requireNoSimilarReward } from './similarRewards';
 import { syncReferrals } from './syncReferrals';
 
 type StatusRequest = CallableRequest<'setLeadStatus'>;
@@ -58,10 +59,12 @@ async function findCafeToLink(
 async function creditReward(
   { db, now }: ServerContext,
   transaction: Transaction,
+  admin: Actor,
   lead: Lead,
 ): Promise<void> {
   const referral = (await transaction.get(getReferrals(db).doc(lead.firstReferralId))).data();
   if (!referral?.referrerId) return;
+  requireOtherRecipient(admin, referral.referrerId);
   writeCreditEntry(db, transaction, referral.referrerId, {
     kind: 'reward',
     sourceId: referral.id,
@@ -103,7 +106,10 @@ async function changeLead(
   const cafe = await findCafeToLink(db, transaction, lead, request);
   if (!isNewStatus && !cafe) return lead;
 
-  if (isNewStatus && status === 'joined') await creditReward(context, transaction, lead);
+  if (isNewStatus && status === 'joined') {
+    await requireNoSimilarReward(context, lead, cafe);
+    await creditReward(context, transaction, admin, lead);
+  }
   if (cafe) transaction.create(getCafeRewards(db).doc(cafe.id), { leadId: lead.id });
 
   const rejectionReason = status === 'rejected' ? request.rejectionReason : null;

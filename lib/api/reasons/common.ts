@@ -3,6 +3,7 @@ export type CommonErrorReason =
   | 'unreachable'
   | 'unauthenticated'
   | 'forbidden'
+  | 'admin_own_record'
   | 'invalid_request'
   | 'rate_limited'
   | 'cafe_required'

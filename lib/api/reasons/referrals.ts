@@ -11,10 +11,12 @@ export type ReferralErrorReason =
   | 'reward_out_of_range'
   | 'lead_not_found'
   | 'lead_state_changed'
+  | 'similar_lead_rewarded'
   | 'invitation_unknown'
   | 'invitation_used'
   | 'euro_amount_invalid'
   | 'payout_below_minimum'
   | 'payout_above_balance'
+  | 'too_many_payout_requests'
   | 'payout_not_found'
   | 'payout_state_changed';

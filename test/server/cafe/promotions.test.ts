@@ -164,6 +164,15 @@ describe('an app-wide promotion', () => {
     ]);
   });
 
+  test('leaves an audit entry when it is deleted', async () => {
+    const admin = await server.createAdmin();
+    await server.seed('promotions', [buildPromotion({ id: 'app-1', cafeId: null })]);
+    await server.call(admin, 'deletePromotion', { scope: 'app', promotionId: 'app-1' });
+    expect(await server.readCollection('auditEntries')).toMatchObject([
+      { action: 'promotion_deleted', recordPath: 'promotions/app-1', detail: 'MORGEN10' },
+    ]);
+  });
+
   test('is forbidden for an operator', async () => {
     await expect(savePromotion(APP_TERMS)).rejects.toMatchObject({ reason: 'forbidden' });
   });

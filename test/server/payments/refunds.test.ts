@@ -1,4 +1,5 @@
 import { DAY_MS, MINUTE_MS } from '@/lib/berlinTime';
+import { CUSTOMER } from '@/test/support/orderFlow';
 
 import { ADMIN, expectRefusal, setUpOrderTests } from '../orders/support/setUpOrderTests';
 
@@ -134,6 +135,12 @@ describe("an admin's refund", () => {
     expect(await server.readCollection('auditEntries')).toMatchObject([
       { action: 'order_refunded', detail: 'Cold coffee', adminId: ADMIN.id },
     ]);
+  });
+
+  test("is refused for the admin's own order", async () => {
+    const request = { orderId: (await flow.createCollectedOrder()).id, message: 'Cold coffee' };
+    const refund = server.call({ ...CUSTOMER, isAdmin: true }, 'refundOrder', request);
+    await expectRefusal(refund, 'admin_own_record');
   });
 
   test('is refused for an unpaid order', async () => {

@@ -1,4 +1,5 @@
 import { attachInvitation } from '@/functions/src/referrals/invitations';
+import { DAY_MS } from '@/lib/berlinTime';
 import { formatInvitationCode } from '@/lib/referrals/invitationCode';
 import { DEFAULT_NOW } from '@/test/support/builders';
 import { collectOutcomes } from '@/test/support/orderFlow';
@@ -89,6 +90,44 @@ describe('linking', () => {
     await enterCode(referral.invitationCode);
     await flow.setStatus(otherReferral, 'joined', 'cafe-1');
     await expectRefusal(flow.setStatus(referral, 'joined'), 'cafe_already_rewarded');
+  });
+});
+
+describe('a lead whose name resembles a joined lead', () => {
+  const REFUSAL = ['similar_lead_rewarded', { cafeName: 'Café Lindenhof' }] as const;
+  let similarReferral: Referral;
+  beforeEach(async () => {
+    similarReferral = await flow.createReferral({ cafeName: 'Hofcafé Linde' });
+    await server.createCafe();
+  });
+
+  test('is refused while neither has a café', async () => {
+    await flow.setStatus(referral, 'joined');
+    await expectRefusal(flow.setStatus(similarReferral, 'joined'), ...REFUSAL);
+  });
+
+  test('is refused while the joined lead has no café', async () => {
+    await flow.setStatus(referral, 'joined');
+    await expectRefusal(flow.setStatus(similarReferral, 'joined', 'cafe-1'), ...REFUSAL);
+  });
+
+  test('is refused without a café of its own', async () => {
+    await flow.setStatus(referral, 'joined', 'cafe-1');
+    await expectRefusal(flow.setStatus(similarReferral, 'joined'), ...REFUSAL);
+  });
+
+  test('is rewarded if the two link different cafés', async () => {
+    await server.createCafe({ name: 'Morgenmilch' });
+    await flow.setStatus(referral, 'joined', 'cafe-1');
+    await flow.setStatus(similarReferral, 'joined', 'cafe-2');
+    expect(await flow.readLedger()).toHaveLength(2);
+  });
+
+  test('is rewarded with its café once the joined lead has had none for 90 days', async () => {
+    await flow.setStatus(referral, 'joined');
+    server.advanceTime(90 * DAY_MS);
+    await flow.setStatus(similarReferral, 'joined', 'cafe-1');
+    expect(await flow.readLedger()).toHaveLength(2);
   });
 });
 

@@ -5,7 +5,7 @@ import { buildReferral } from '@/test/support/referralBuilders';
 import type { Referral } from '@/types/referral';
 
 import { expectRefusal } from '../orders/support/setUpOrderTests';
-import { LENA, MIA, setUpReferralTests } from './support/setUpReferralTests';
+import { ADMIN, LENA, MIA, setUpReferralTests } from './support/setUpReferralTests';
 
 const { server, flow } = setUpReferralTests();
 
@@ -29,6 +29,16 @@ describe('the reward', () => {
     await flow.createReferral({}, LENA);
     await flow.setStatus(referral, 'joined');
     expect(await flow.readWallet(LENA)).toBeUndefined();
+  });
+
+  test('an admin cannot confirm their own reward', async () => {
+    const ownReferral = await flow.createReferral({ cafeName: 'Kaffeekante' }, ADMIN);
+    await expectRefusal(flow.setStatus(ownReferral, 'joined'), 'admin_own_record');
+  });
+
+  test('an admin who is a later sender can confirm the reward', async () => {
+    await flow.createReferral({}, ADMIN);
+    expect((await flow.setStatus(referral, 'joined')).status).toBe('joined');
   });
 
   test('joined set twice at once, then replayed, gives one ledger entry and one push', async () => {

@@ -1,4 +1,5 @@
 import { sumBy } from '@/lib/arrays';
+import { DAY_MS } from '@/lib/berlinTime';
 import { collectOutcomes, createOrderFlow } from '@/test/support/orderFlow';
 import { buildPayout } from '@/test/support/referralBuilders';
 import type { Payout } from '@/types/payout';
@@ -68,6 +69,21 @@ describe('requesting', () => {
   });
 });
 
+describe('after 10 cancelled requests', () => {
+  beforeEach(async () => {
+    for (let index = 0; index < 10; index++) await cancelPayout(await flow.requestPayout());
+  });
+
+  test('the next request is refused', async () => {
+    await expectRefusal(flow.requestPayout(), 'too_many_payout_requests', { maxCount: 10 });
+  });
+
+  test('a request succeeds 24 hours later', async () => {
+    server.advanceTime(DAY_MS);
+    expect((await flow.requestPayout()).status).toBe('requested');
+  });
+});
+
 describe('cancelling', () => {
   test('restores the credit once', async () => {
     const payout = await flow.requestPayout();
@@ -112,6 +128,15 @@ describe('deciding', () => {
     const payout = await flow.requestPayout();
     await expectRefusal(flow.decidePayout(payout, 'paid'), 'payout_state_changed');
   });
+
+  test.each(['approved', 'rejected'])(
+    'an admin cannot set their own payout to %s',
+    async (status) => {
+      const { id: payoutId } = await flow.requestPayout();
+      const decision = server.call({ ...MIA, isAdmin: true }, 'decidePayout', { payoutId, status });
+      await expectRefusal(decision, 'admin_own_record');
+    },
+  );
 
   test('refuses an unknown payout', async () => {
     await expectRefusal(flow.decidePayout(buildPayout(), 'approved'), 'payout_not_found');

@@ -3,7 +3,7 @@ import { RequestError } from '@/lib/api/requestError';
 import { canChangePayoutStatus } from '@/lib/referrals/payoutStates';
 
 import { writeAuditEntry } from '../../core/audit';
-import type { Actor } from '../../core/authorization';
+import { type Actor, requireOtherRecipient } from '../../core/authorization';
 import type { ServerContext } from '../../core/context';
 import { getPayouts } from '../collections';
 import { notifyPayoutStatus, writePayoutStatus } from './payoutStatus';
@@ -19,6 +19,7 @@ export async function decidePayout(
   const { payout, isRepeated } = await context.db.runTransaction(async (transaction) => {
     const current = (await transaction.get(reference)).data();
     if (!current) throw new RequestError('payout_not_found');
+    requireOtherRecipient(admin, current.userId);
     if (current.timeline.some((event) => event.status === status)) {
       return { payout: current, isRepeated: true };
     }

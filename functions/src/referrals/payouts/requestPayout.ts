@@ -1,5 +1,8 @@
+import type { Firestore } from 'firebase-admin/firestore';
+
 import type { CallableRequest, CallableResponse } from '@/lib/api/callables';
 import { RequestError } from '@/lib/api/requestError';
+import { DAY_MS } from '@/lib/berlinTime';
 import { collectionPaths } from '@/lib/collectionPaths';
 import type { Wallet } from '@/types/credit';
 import type { Payout } from '@/types/payout';
@@ -10,6 +13,25 @@ import type { ServerContext } from '../../core/context';
 import { writeCreditEntry } from '../../credit/ledger';
 import { getPayouts } from '../collections';
 import { computePayoutId } from '../documentIds';
+
+const MAX_REQUESTS_PER_DAY = 10;
+
+/** Every request writes the wallet, so the query needs no lock once the wallet is locked. */
+async function requireRequestsBelowLimit(
+  db: Firestore,
+  userId: string,
+  now: number,
+): Promise<void> {
+  const { size: requestCount } = await getPayouts(db)
+    .where('userId', '==', userId)
+    .where('createdAt', '>', now - DAY_MS)
+    .orderBy('createdAt', 'desc')
+    .limit(MAX_REQUESTS_PER_DAY)
+    .get();
+  if (requestCount >= MAX_REQUESTS_PER_DAY) {
+    throw new RequestError('too_many_payout_requests', { maxCount: MAX_REQUESTS_PER_DAY });
+  }
+}
 
 /** Reserves the sum by debiting the wallet, so that no order can spend it meanwhile. */
 export function requestPayout(
@@ -31,6 +53,8 @@ export function requestPayout(
     }
 
     const createdAt = now();
+    await requireRequestsBelowLimit(db, customer.id, createdAt);
+
     const payout: Payout = {
       id: payoutReference.id,
       userId: customer.id,
