@@ -21,7 +21,13 @@ export async function getDemoPaths(db) {
     .collection(collectionPaths.orders)
     .where('customerId', '==', DEMO_LOGINS.customer.id);
   const readyOrderId = await findFirstId(orders.where('isActive', '==', true));
-  const collectedOrderId = await findFirstId(orders.where('status', '==', 'collected'));
+  const collectedOrderId = await findFirstId(
+    orders
+      .where('isActive', '==', false)
+      .where('status', '==', 'collected')
+      .orderBy('pickupAt', 'desc')
+      .orderBy('id', 'desc'),
+  );
   const referrals = await db
     .collection(collectionPaths.referrals)
     .where('referrerId', '==', DEMO_LOGINS.customer.id)
