@@ -123,30 +123,31 @@ async function recountOrders() {
   return omitZeros(counters);
 }
 
-test('the stored totals equal a recount after any mix of collections, refunds and retries', async () => {
-  const property = fc.asyncProperty(
-    fc.tuple(...ORDER_TIMES.map(() => orderPlanArbitrary)),
-    fc.array(stepArbitrary, { minLength: 6, maxLength: 12 }),
-    async (orderPlans, steps) => {
-      await resetProject();
-      const orders: Order[] = [];
-      for (const [index, { cafeId, isCollected }] of orderPlans.entries()) {
-        server.setTime(ORDER_TIMES[index]);
-        const pickupAt = ORDER_TIMES[index] + 15 * MINUTE_MS;
-        const order = await flow.createPaidOrder({
-          cafeId,
-          pickupAt,
-          expectedTotalCents: TOTAL_CENTS[cafeId],
-        });
-        if (isCollected) await ACTIONS.collect(order);
-        orders.push(order);
-      }
-      for (const { name, orderIndex, isRetried } of steps) {
-        await runAction(name, orders[orderIndex]);
-        if (isRetried) await runAction(name, orders[orderIndex]);
-        expect(await readStoredCounters()).toEqual(await recountOrders());
-      }
-    },
-  );
-  await fc.assert(property, { seed: 1, numRuns: 6, endOnFailure: true });
-});
+const scenarioArbitrary = fc.tuple(
+  fc.tuple(...ORDER_TIMES.map(() => orderPlanArbitrary)),
+  fc.array(stepArbitrary, { minLength: 6, maxLength: 12 }),
+);
+
+test.each(fc.sample(scenarioArbitrary, { seed: 1, numRuns: 6 }))(
+  'the stored totals equal a recount after random mix %# of collections, refunds and retries',
+  async (orderPlans, steps) => {
+    await resetProject();
+    const orders: Order[] = [];
+    for (const [index, { cafeId, isCollected }] of orderPlans.entries()) {
+      server.setTime(ORDER_TIMES[index]);
+      const pickupAt = ORDER_TIMES[index] + 15 * MINUTE_MS;
+      const order = await flow.createPaidOrder({
+        cafeId,
+        pickupAt,
+        expectedTotalCents: TOTAL_CENTS[cafeId],
+      });
+      if (isCollected) await ACTIONS.collect(order);
+      orders.push(order);
+    }
+    for (const { name, orderIndex, isRetried } of steps) {
+      await runAction(name, orders[orderIndex]);
+      if (isRetried) await runAction(name, orders[orderIndex]);
+      expect(await readStoredCounters()).toEqual(await recountOrders());
+    }
+  },
+);
