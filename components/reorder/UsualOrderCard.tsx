@@ -26,7 +26,7 @@ interface UsualOrderCardProps {
   /** Omits the illustration. */
   compact?: boolean;
   reorder: {
-    start: (order: Order) => void;
+    startReorder: (order: Order) => void;
     pendingOrderId: string | null;
     dialog: ReorderDialogProps;
   };
@@ -77,7 +77,7 @@ export function UsualOrderCard({
           haptic="tap"
           disabled={availability?.canOrder === false}
           loading={reorder.pendingOrderId !== null}
-          onPress={() => reorder.start(order)}
+          onPress={() => reorder.startReorder(order)}
         />
       </Row>
       <ReorderDialog {...reorder.dialog} />

@@ -15,7 +15,7 @@ interface PromoCodeInput {
   /** True while the field holds a code that the server has not answered yet. */
   isUnchecked: boolean;
   changeText: (text: string) => void;
-  apply: () => void;
+  applyCode: () => void;
 }
 
 /** A typed code enters the cart only after the server has accepted it. */
@@ -41,7 +41,7 @@ export function usePromoCodeInput(cafeId: string): PromoCodeInput {
       setText(nextText);
       reset();
     },
-    apply: () => {
+    applyCode: () => {
       if (hasText && !isPending) mutate(text);
     },
   };

@@ -14,7 +14,7 @@ import { setReorderAttempt, useReorderStore } from '@/store/reorderStore';
 import type { Order } from '@/types/order';
 
 export interface Reorder {
-  start: (order: Order) => void;
+  startReorder: (order: Order) => void;
   /** The order whose menu items are being loaded. */
   pendingOrderId: string | null;
   /** The props of `ReorderDialog`. */
@@ -82,7 +82,7 @@ export function useReorder(): Reorder {
   };
 
   return {
-    start: (order) => void runAttempt(order),
+    startReorder: (order) => void runAttempt(order),
     pendingOrderId: attempt?.pendingOrderId ?? null,
     dialog: {
       proposal: attempt?.proposal ?? null,

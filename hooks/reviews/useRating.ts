@@ -20,7 +20,7 @@ interface RatingSheetState extends RatingTarget {
 
 interface Rating {
   /** Opens the sheet, with `stars` preselected if given. */
-  open: (order: Order, stars?: number) => void;
+  openSheet: (order: Order, stars?: number) => void;
   /** The props of `RatingSheet`; null while it is closed. */
   sheet: RatingSheetState | null;
 }
@@ -28,11 +28,11 @@ interface Rating {
 export function useRating(): Rating {
   const [target, setTarget] = useState<RatingTarget | null>(null);
 
-  const open = (order: Order, stars?: number): void => {
+  const openSheet = (order: Order, stars?: number): void => {
     const draft = getReviewDraft(order.id);
     setTarget({ order, draft: { ...draft, stars: stars ?? draft.stars } });
   };
-  if (!target) return { open, sheet: null };
+  if (!target) return { openSheet, sheet: null };
   const orderId = target.order.id;
 
   const onSubmit = async (input: ReviewInput): Promise<void> => {
@@ -50,5 +50,5 @@ export function useRating(): Rating {
     setTarget(null);
   };
 
-  return { open, sheet: { ...target, onSubmit, onClose } };
+  return { openSheet, sheet: { ...target, onSubmit, onClose } };
 }

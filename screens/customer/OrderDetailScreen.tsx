@@ -54,7 +54,7 @@ export function OrderDetailScreen({ route, navigation }: ScreenProps<'OrderDetai
       label={t('reorder.longAction')}
       haptic="tap"
       loading={reorder.pendingOrderId !== null}
-      onPress={() => reorder.start(order)}
+      onPress={() => reorder.startReorder(order)}
     />
   );
 
@@ -65,7 +65,7 @@ export function OrderDetailScreen({ route, navigation }: ScreenProps<'OrderDetai
         onOpenCafe={() => navigation.navigate('CafeDetail', { cafeId: order.cafeId })}
       />
       <OrderOutcomeBanner order={order} />
-      <RatingPrompt order={order} onRate={rating.open} />
+      <RatingPrompt order={order} onRate={rating.openSheet} />
       <Section title={t('orderDetail.items')}>
         <OrderSummary order={order} />
         {!!order.note && (

@@ -83,7 +83,7 @@ export function OrderStatusScreen({ route, navigation }: ScreenProps<'OrderStatu
       <PickupTicket order={order} />
       {order.isActive && !isOnline && <OfflineBanner detail={t('pickup.offlineDetail')} />}
       <MoneyOutcomeBanner order={order} />
-      <RatingPrompt order={order} onRate={rating.open} />
+      <RatingPrompt order={order} onRate={rating.openSheet} />
       <PickupCafeCard
         cafe={order.cafe}
         position={position}

@@ -61,8 +61,8 @@ export function OrdersScreen(): ReactNode {
         today={today}
         isReordering={reorder.pendingOrderId === row.order.id}
         onOpen={() => navigate('OrderDetail', { orderId: row.order.id })}
-        onRate={() => rating.open(row.order)}
-        onReorder={() => reorder.start(row.order)}
+        onRate={() => rating.openSheet(row.order)}
+        onReorder={() => reorder.startReorder(row.order)}
       />
     );
 

@@ -73,7 +73,7 @@ export function CheckoutForm({ cafeMenu, payment, cancelledOrder }: CheckoutForm
 
   const submitCheckout = (): void => {
     // A code that is typed but not applied would otherwise be ignored at the full price.
-    if (codeInput.isUnchecked) codeInput.apply();
+    if (codeInput.isUnchecked) codeInput.applyCode();
     else if (orderDetails) payment.placeOrder(orderDetails);
   };
 
@@ -131,7 +131,7 @@ export function CheckoutForm({ cafeMenu, payment, cancelledOrder }: CheckoutForm
           isApplying={codeInput.isApplying}
           error={codeInput.error}
           onChangeText={codeInput.changeText}
-          onApply={codeInput.apply}
+          onApply={codeInput.applyCode}
         />
       )}
       <Section
