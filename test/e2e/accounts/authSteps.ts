@@ -1,8 +1,6 @@
 import type { Page } from '@playwright/test';
 
-export function getButton(page: Page, name: string) {
-  return page.getByRole('button', { name, exact: true });
-}
+import { getButton } from '../support/locators';
 
 export function getProfileTab(page: Page) {
   return page.getByRole('tab', { name: 'Profile' });

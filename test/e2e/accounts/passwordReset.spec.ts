@@ -5,7 +5,8 @@ import { getStack } from '@/test/emulator/environment';
 import { PROJECT_ID } from '@/test/emulator/stack';
 
 import { expect, test } from '../support/fixtures';
-import { getButton, getProfileTab, signIn } from './authSteps';
+import { getButton } from '../support/locators';
+import { getProfileTab, signIn } from './authSteps';
 
 async function requestResetLink(page: Page, email: string) {
   await page.getByRole('textbox', { name: 'E-mail' }).fill(email);

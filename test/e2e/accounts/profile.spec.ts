@@ -3,7 +3,8 @@ import { readFile } from 'node:fs/promises';
 import { buildOrder } from '@/test/support/builders';
 
 import { expect, test } from '../support/fixtures';
-import { getButton, readDeviceStorage } from './authSteps';
+import { getButton } from '../support/locators';
+import { readDeviceStorage } from './authSteps';
 
 test('Profile saves the name, the map consent and the language', async ({ server, openApp }) => {
   const page = await openApp(await server.createCustomer({ mapConsent: true }), '/profile');

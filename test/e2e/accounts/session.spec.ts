@@ -3,7 +3,8 @@ import type { Page } from '@playwright/test';
 import { buildOrder, buildOrderLines } from '@/test/support/builders';
 
 import { expect, test } from '../support/fixtures';
-import { fillCredentials, getButton, getProfileTab, readDeviceStorage, signIn } from './authSteps';
+import { getButton } from '../support/locators';
+import { fillCredentials, getProfileTab, readDeviceStorage, signIn } from './authSteps';
 
 const NEW_LOGIN = { email: 'lena@example.org', password: 'correct horse' };
 

@@ -8,8 +8,9 @@ import { getStack } from '@/test/emulator/environment';
 import { buildCafe, buildOrder } from '@/test/support/builders';
 import { buildCollectedOrder, buildOrderSeries } from '@/test/support/pastOrders';
 
-import { getButton, getVisibleText, openPayPal } from '../ordering/orderingSteps';
+import { openPayPal } from '../ordering/orderingSteps';
 import { expect, test } from '../support/fixtures';
+import { getButton, getVisibleText } from '../support/locators';
 
 async function downloadFile(button: Locator) {
   const [download] = await Promise.all([button.page().waitForEvent('download'), button.click()]);

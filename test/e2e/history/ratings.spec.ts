@@ -1,7 +1,7 @@
 import { buildCollectedOrder } from '@/test/support/pastOrders';
 
-import { getButton, getVisibleText } from '../ordering/orderingSteps';
 import { expect, test } from '../support/fixtures';
+import { getButton, getVisibleText } from '../support/locators';
 
 test('acceptance 9: after one review, the option to rate the order is absent', async ({
   server,

@@ -3,7 +3,8 @@ import type { Page } from '@playwright/test';
 import { MAX_MENU_ITEMS } from '@/lib/menu';
 import { buildGeneratedMenu } from '@/test/support/generatedMenu';
 
-import { expect, getButton, test } from './orderingSteps';
+import { getButton } from '../support/locators';
+import { expect, test } from './orderingSteps';
 
 test.describe('a 300-item menu after a jump to Cookies', () => {
   let page: Page;

@@ -1,18 +1,17 @@
 import { buildPromotion } from '@/test/support/builders';
+import { toInstant } from '@/test/support/orderFlow';
 
+import { getButton, getVisibleText } from '../support/locators';
+import { controlPayPal } from '../support/orders';
 import {
   answerPayPal,
-  controlPayPal,
   expect,
   expectCartIntact,
   fillCart,
-  getButton,
   getOrderButton,
   getPickupCode,
-  getVisibleText,
   openPayPal,
   test,
-  toInstant,
 } from './orderingSteps';
 
 test('acceptance 4: at 17:58 a café that closes at 18:00 offers no pickup', async ({

@@ -2,11 +2,11 @@ import type { Locator } from '@playwright/test';
 
 import { VIEWPORTS } from '@/test/support/appPage';
 
+import { getButton } from '../support/locators';
 import {
   answerPayPal,
   expect,
   fillCart,
-  getButton,
   getOrderButton,
   getPickupCode,
   openPayPal,

@@ -3,14 +3,13 @@ import type { Page } from '@playwright/test';
 import { getStack } from '@/test/emulator/environment';
 import { buildOrder } from '@/test/support/builders';
 
+import { getButton, getVisibleText } from '../support/locators';
 import {
   expect,
   expectCartIntact,
   fillCart,
-  getButton,
   getOrderButton,
   getPickupCode,
-  getVisibleText,
   test,
 } from './orderingSteps';
 

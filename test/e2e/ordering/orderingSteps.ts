@@ -1,25 +1,7 @@
 import type { Page } from '@playwright/test';
 
-import { getPayPalStandInUrl } from '@/dev/functions/paypalSettings';
-import type { PayPalControls } from '@/dev/standIns/paypal/controls';
-import { callPayPalControl } from '@/dev/standIns/paypal/remoteControls';
-
 import { expect, test as appTest } from '../support/fixtures';
-
-export function toInstant(berlinTime: string) {
-  return Date.parse(`2027-01-08T${berlinTime}:00+01:00`);
-}
-
-export function controlPayPal<Name extends keyof PayPalControls>(
-  name: Name,
-  ...parameters: Parameters<PayPalControls[Name]>
-) {
-  return callPayPalControl(getPayPalStandInUrl(), name, ...parameters);
-}
-
-export function getButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', { name, exact: true });
-}
+import { getButton } from '../support/locators';
 
 export function getOrderButton(page: Page) {
   return getButton(page, 'Order with obligation to pay');
@@ -27,11 +9,6 @@ export function getOrderButton(page: Page) {
 
 export function getPickupCode(page: Page) {
   return page.getByRole('img', { name: /^Pickup code \d \d \d \d$/ });
-}
-
-/** Screens below the current one stay in the document, hidden. */
-export function getVisibleText(page: Page, text: string | RegExp) {
-  return page.getByText(text).filter({ visible: true });
 }
 
 /** Adds an oat Flat White and a Croissant (€6.40) on Café Detail, and opens Checkout. */

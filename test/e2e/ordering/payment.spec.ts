@@ -1,15 +1,15 @@
+import { toInstant } from '@/test/support/orderFlow';
+
+import { getButton, getVisibleText } from '../support/locators';
+import { controlPayPal } from '../support/orders';
 import {
   answerPayPal,
-  controlPayPal,
   expect,
   expectCartIntact,
-  getButton,
   getOrderButton,
   getPickupCode,
-  getVisibleText,
   openPayPal,
   test,
-  toInstant,
 } from './orderingSteps';
 
 test('acceptance 6: an approved payment shows the QR code and the short code', async ({

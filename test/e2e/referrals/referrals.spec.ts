@@ -5,6 +5,7 @@ import { callPayPalControl } from '@/dev/standIns/paypal/remoteControls';
 import type { TestUser } from '@/test/support/seeder';
 
 import { expect, test } from '../support/fixtures';
+import { getVisibleText, pressButton } from '../support/locators';
 
 const LINDENHOF = { cafeName: 'Café Lindenhof', city: 'Leipzig' };
 
@@ -15,24 +16,16 @@ test.beforeEach(async ({ server }) => {
   admin = await server.createAdmin();
 });
 
-function clickButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', { name, exact: true }).click();
-}
-
-function getVisibleText(page: Page, text: string) {
-  return page.getByText(text, { exact: true }).filter({ visible: true });
-}
-
 async function sendRecommendation(page: Page, { cafeName, city } = LINDENHOF) {
   await page.getByLabel('Café name').fill(cafeName);
   await page.getByLabel('City').fill(city);
-  await clickButton(page, 'Send recommendation');
+  await pressButton(page, 'Send recommendation');
 }
 
 async function confirmJoined(adminPage: Page) {
-  await clickButton(adminPage, /^Café Lindenhof,/);
-  await clickButton(adminPage, 'Set joined');
-  await clickButton(adminPage, 'Confirm joined');
+  await pressButton(adminPage, /^Café Lindenhof,/);
+  await pressButton(adminPage, 'Set joined');
+  await pressButton(adminPage, 'Confirm joined');
 }
 
 test('acceptance 11: a referral set to joined earns its rewardCents', async ({
@@ -41,10 +34,10 @@ test('acceptance 11: a referral set to joined earns its rewardCents', async ({
 }) => {
   await server.call(admin, 'setReferralReward', { rewardCents: 1250 });
   const page = await openApp(customer, '/recommend');
-  await clickButton(page, 'Recommend a café, earn €12.50');
+  await pressButton(page, 'Recommend a café, earn €12.50');
   await sendRecommendation(page);
   await expect(page.getByRole('img', { name: 'Invitation QR code' })).toBeVisible();
-  await clickButton(page, 'Back');
+  await pressButton(page, 'Back');
   await expect(page.getByText('Earned €0.00 · €12.50 pending')).toBeVisible();
 
   await confirmJoined(await openApp(admin, '/admin/referrals'));
@@ -62,45 +55,45 @@ test('a recommendation pays for a coffee at the café that joined', async ({ ser
   await server.createCafe({ name: 'Café Lindenhof', createdAt: server.context.now() });
   await confirmJoined(await openApp(admin, '/admin/referrals'));
 
-  await clickButton(page, 'Open the café');
-  await clickButton(page, /^Flat White,/);
-  await clickButton(page, /^Add, /);
-  await clickButton(page, /^View cart/);
+  await pressButton(page, 'Open the café');
+  await pressButton(page, /^Flat White,/);
+  await pressButton(page, /^Add, /);
+  await pressButton(page, /^View cart/);
   await page.getByRole('switch', { name: 'Use my credit' }).click();
-  await clickButton(page, /^Order with obligation to pay/);
+  await pressButton(page, /^Order with obligation to pay/);
   await page.waitForURL(/\/order\//);
 
   const [order] = await server.readCollection('orders');
   expect(order).toMatchObject({ status: 'paid', totalCents: 390, creditCents: 390 });
   await page.goto('/wallet');
-  await expect(getVisibleText(page, '€6.10')).toBeVisible();
-  await clickButton(page, /^Café Lindenhof, Order .*−€3.90/);
-  await expect(getVisibleText(page, 'Paid with credit')).toBeVisible();
+  await expect(getVisibleText(page, '€6.10', { exact: true })).toBeVisible();
+  await pressButton(page, /^Café Lindenhof, Order .*−€3.90/);
+  await expect(getVisibleText(page, 'Paid with credit', { exact: true })).toBeVisible();
 });
 
 test('a recommendation ends in a payout to a PayPal address', async ({ openApp }) => {
   const page = await openApp(customer, '/recommend');
-  await clickButton(page, 'Recommend a café, earn €10');
+  await pressButton(page, 'Recommend a café, earn €10');
   await sendRecommendation(page);
   await expect(page.getByRole('img', { name: 'Invitation QR code' })).toBeVisible();
   const adminPage = await openApp(admin, '/admin/referrals');
   await confirmJoined(adminPage);
 
-  await clickButton(page, 'Back');
-  await clickButton(page, 'Pay out');
+  await pressButton(page, 'Back');
+  await pressButton(page, 'Pay out');
   await expect(page.getByText('No payouts yet')).toBeVisible();
   await page.getByLabel('PayPal e-mail address').fill('mia.paypal@example.org');
-  await clickButton(page, 'Request payout');
-  await clickButton(page, 'Confirm payout');
-  await expect(getVisibleText(page, 'Requested')).toBeVisible();
+  await pressButton(page, 'Request payout');
+  await pressButton(page, 'Confirm payout');
+  await expect(getVisibleText(page, 'Requested', { exact: true })).toBeVisible();
 
-  await clickButton(adminPage, 'Back');
+  await pressButton(adminPage, 'Back');
   await adminPage.getByRole('tab', { name: 'Payouts' }).click();
-  await clickButton(adminPage, /^€10.00, Mia/);
-  await clickButton(adminPage, 'Approve and send');
-  await clickButton(adminPage, 'Confirm');
+  await pressButton(adminPage, /^€10.00, Mia/);
+  await pressButton(adminPage, 'Approve and send');
+  await pressButton(adminPage, 'Confirm');
 
-  await expect(getVisibleText(page, 'Paid out')).toBeVisible();
+  await expect(getVisibleText(page, 'Paid out', { exact: true })).toBeVisible();
   expect((await callPayPalControl(getPayPalStandInUrl(), 'getPayouts')).at(-1)).toMatchObject({
     receiverEmail: 'mia.paypal@example.org',
     amountCents: 1000,
@@ -123,9 +116,9 @@ test("the admin's queue filters by city", async ({ server, openApp }) => {
   await server.call(customer, 'submitReferral', { cafeName: 'Elbblick', city: 'Dresden' });
   const page = await openApp(admin, '/admin/referrals');
 
-  await clickButton(page, 'All cities');
+  await pressButton(page, 'All cities');
   await page.getByLabel('City', { exact: true }).fill('dresd');
-  await clickButton(page, 'Dresden, Sachsen');
+  await pressButton(page, 'Dresden, Sachsen');
 
   await expect(page.getByRole('button', { name: /person asked/ })).toHaveText([/Elbblick/]);
 });
