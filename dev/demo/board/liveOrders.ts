@@ -9,11 +9,12 @@ import { advanceOrder, rejectOrder } from '@/functions/src/orders/boardActions';
 import { collectOrder } from '@/functions/src/orders/collectOrder';
 import { placeOrder } from '@/functions/src/orders/placeOrder';
 import { quoteCheckout } from '@/functions/src/orders/quoteCheckout';
+import { updateOrder } from '@/functions/src/orders/updateOrder';
 import { createPayPalOrder } from '@/functions/src/payments/createPayPalOrder';
 import { capturePayPalOrder } from '@/functions/src/payments/customerActions';
 import { addDays, getBerlinDate, getBerlinInstant, MINUTE_MS, toMinutes } from '@/lib/berlinTime';
 import { encodePickupQr } from '@/lib/pickupQr';
-import { pickupSlots } from '@/lib/pickupSlots';
+import { pickupSlots, SLOT_MS } from '@/lib/pickupSlots';
 import { calculateTotals, getSubtotalCents } from '@/lib/pricing';
 import { selectBestDiscount } from '@/lib/promotions';
 import type { Order } from '@/types/order';
@@ -39,21 +40,20 @@ const OPERATOR = { ...createActor(DEMO_LOGINS.operator), cafeId: DEMO_CAFE_ID };
 /** The latest time at which the demo café still has a slot on the same day. */
 const LAST_ORDER_MINUTES = toMinutes('23:45');
 
+const LAST_SLOT_MINUTES = toMinutes('23:55');
+const LEAD_TIME_MS = 10 * MINUTE_MS;
+
 /** Leaves out push and mail, so that the demo starts without a backlog of notices. */
 function createContextAt(context: ServerContext, time: number): ServerContext {
   return { ...context, push: undefined, mail: undefined, now: () => time };
 }
 
-function getOrderTime(plan: OrderPlan, prepMinutes: number, now: number): number {
-  // The scheduled job would expire a backdated order before its PayPal payment is captured.
-  const backdatedMinutes = plan.paysWithPayPal
-    ? 0
-    : Math.max(prepMinutes - plan.pickupInMinutes, 0);
-  const orderTime = now - backdatedMinutes * MINUTE_MS;
-  const orderDate = getBerlinDate(orderTime);
-  const lastOrderTime = getBerlinInstant(orderDate, LAST_ORDER_MINUTES);
-  if (orderTime <= lastOrderTime) return orderTime;
-  return plan.paysWithPayPal ? getBerlinInstant(addDays(orderDate, 1)) : lastOrderTime;
+/** Returns `now`, or the next midnight if today has no slot left. */
+function getOrderTime(now: number): number {
+  const today = getBerlinDate(now);
+  return now <= getBerlinInstant(today, LAST_ORDER_MINUTES)
+    ? now
+    : getBerlinInstant(addDays(today, 1));
 }
 
 async function createPaidOrder(
@@ -61,22 +61,20 @@ async function createPaidOrder(
   { cafe, menu }: DemoCafe,
   plan: OrderPlan,
 ): Promise<Order> {
-  const targetTime = context.now() + plan.pickupInMinutes * MINUTE_MS;
-  const placedAt = getOrderTime(plan, cafe.prepMinutes, context.now());
-  const pastContext = createContextAt(context, placedAt);
-  const slots = pickupSlots(cafe, placedAt);
+  const placedAt = getOrderTime(context.now());
+  const orderContext = createContextAt(context, placedAt);
 
   const customer = createActor(plan.customer);
   const lines = pickOrderLines(seedrandom(customer.id), menu);
-  const quote = await quoteCheckout(pastContext, customer, { cafeId: cafe.id, promoCode: null });
+  const quote = await quoteCheckout(orderContext, customer, { cafeId: cafe.id, promoCode: null });
   const promotion = selectBestDiscount(quote.automaticPromotions, getSubtotalCents(lines));
   const { totalCents } = calculateTotals(lines, promotion);
-  const { order } = await placeOrder(pastContext, customer, {
+  const { order } = await placeOrder(orderContext, customer, {
     requestId: randomUUID(),
     pickupSecret: randomUUID(),
     cafeId: cafe.id,
     lines,
-    pickupAt: slots.find((slot) => slot >= targetTime) ?? Math.max(...slots),
+    pickupAt: Math.min(...pickupSlots(cafe, placedAt)),
     note: plan.note ?? '',
     promoCode: null,
     expectedTotalCents: totalCents,
@@ -84,9 +82,28 @@ async function createPaidOrder(
   });
   if (order.status === 'paid') return order;
 
-  await createPayPalOrder(pastContext, customer, { orderId: order.id, platform: 'web' });
+  await createPayPalOrder(orderContext, customer, { orderId: order.id, platform: 'web' });
   await callPayPalControl(getPayPalStandInUrl(), 'approveOrder', order.id);
-  return (await capturePayPalOrder(pastContext, customer, { orderId: order.id })).order;
+  return (await capturePayPalOrder(orderContext, customer, { orderId: order.id })).order;
+}
+
+/** Runs after the payment, because the scheduled job would expire a backdated unpaid order. */
+function applyPlannedTimes(
+  context: ServerContext,
+  orderId: string,
+  plan: OrderPlan,
+): Promise<Order> {
+  const targetTime = context.now() + plan.pickupInMinutes * MINUTE_MS;
+  const lastSlot = getBerlinInstant(getBerlinDate(context.now()), LAST_SLOT_MINUTES);
+  const pickupAt = Math.min(Math.ceil(targetTime / SLOT_MS) * SLOT_MS, lastSlot);
+  const createdAt = Math.min(context.now(), pickupAt - LEAD_TIME_MS);
+  return updateOrder(context, orderId, (order) => ({
+    ...order,
+    createdAt,
+    pickupAt,
+    pickupDate: getBerlinDate(pickupAt),
+    statusTimes: { pending_payment: createdAt, paid: createdAt },
+  }));
 }
 
 async function rejectWithFailingRefund(context: ServerContext, orderId: string): Promise<void> {
@@ -105,8 +122,8 @@ export async function createLiveOrder(
   demoCafe: DemoCafe,
   plan: OrderPlan,
 ): Promise<void> {
-  const order = await createPaidOrder(context, demoCafe, plan);
-  const orderId = order.id;
+  const orderId = (await createPaidOrder(context, demoCafe, plan)).id;
+  const order = await applyPlannedTimes(context, orderId, plan);
   const createContextAfter = (minutes: number): ServerContext =>
     createContextAt(context, Math.min(context.now(), order.createdAt + minutes * MINUTE_MS));
 

@@ -12,6 +12,7 @@ for (const clockTime of ['23:59', '00:00']) {
     setTime,
   }) => {
     await setTime(toInstant(clockTime));
+    // Starts the jobs while the board's other orders are still unpaid.
     const paypal = {
       ...serverContext.paypal,
       createOrder: async (request) => {
