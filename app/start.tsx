@@ -6,6 +6,7 @@ import { registerRootComponent } from 'expo';
 import { preventAutoHideAsync } from 'expo-splash-screen';
 import { maybeCompleteAuthSession } from 'expo-web-browser';
 
+import { loadIconFont } from '@/components/ui/Icon';
 import { type FirebaseClients, setFirebaseFactory } from '@/services/firebase/clients';
 import type { AppSettings } from '@/types/settings';
 
@@ -20,6 +21,8 @@ export function start({ firebase, ...settings }: StartOptions): void {
   // On web, PayPal's popup returns to this app. This call tells its opener to close it.
   maybeCompleteAuthSession();
   void preventAutoHideAsync();
+  // On web, registering a font resets the ones before it, so this precedes the text fonts.
+  void loadIconFont();
   setFirebaseFactory(firebase);
   registerRootComponent(() => <App settings={settings} />);
 }

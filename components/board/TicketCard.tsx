@@ -112,7 +112,13 @@ const styles = StyleSheet.create({
   new: { borderColor: colors.accent },
   late: { borderColor: colors.danger },
   collected: { borderColor: colors.divider, opacity: 0.85 },
-  summary: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: spacing.sm, marginBottom: spacing.sm },
+  summary: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    columnGap: spacing.sm,
+    marginBottom: spacing.sm,
+  },
   customerName: { flexShrink: 1 },
   action: { flex: 1, minHeight: 48, paddingHorizontal: spacing.xs, boxShadow: 'none' },
 });

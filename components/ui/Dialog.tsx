@@ -26,7 +26,10 @@ interface DialogProps {
   children?: ReactNode;
 }
 
-/** A confirmation. It is open while mounted. */
+/**
+ * A confirmation. It is open while mounted. Inside a `Sheet`, never unmount both in one render:
+ * iOS dismisses only the inner Modal.
+ */
 export function Dialog({
   title,
   message,

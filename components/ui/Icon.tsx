@@ -11,6 +11,10 @@ interface IconProps {
   color?: ColorName;
 }
 
+export function loadIconFont(): Promise<void> {
+  return Ionicons.loadFont();
+}
+
 /** Decorative: the surrounding control carries the label. */
 export function Icon({ name, size = 20, color = 'text' }: IconProps): ReactNode {
   return <Ionicons name={name} size={size} color={colors[color]} aria-hidden />;

@@ -23,7 +23,10 @@ const GEONAMES_STATES: StateCode[] = [
   'BW', 'BY', 'HB', 'HH', 'HE', 'NI', 'NW', 'RP', 'SL', 'SH', 'BB', 'MV', 'SN', 'ST', 'TH', 'BE',
 ];
 
-const OFFICIAL_NAMES: Record<string, string> = { Munich: 'München', 'Hannoversch Münden': 'Hann. Münden' };
+const OFFICIAL_NAMES: Record<string, string> = {
+  Munich: 'München',
+  'Hannoversch Münden': 'Hann. Münden',
+};
 
 function readPackageFile(file: string): string {
   return readFileSync(path.join(__dirname, '../../node_modules', file), 'utf8');
