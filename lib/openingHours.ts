@@ -19,7 +19,7 @@ export interface MinuteRange {
   end: number;
 }
 
-export type OpenState =
+type OpenState =
   /** `closesAt` is null if the café stays open through all of tomorrow. */
   { isOpen: true; closesAt: number | null } | { isOpen: false; opensAt: number | null };
 

@@ -10,7 +10,7 @@ export type LineProblem =
   | { reason: 'option_sold_out'; itemName: string; optionLabel: string }
   | { reason: 'option_count_invalid'; itemName: string; groupLabel: string };
 
-export type LineResult = { line: OrderLine; problem: null } | { line: null; problem: LineProblem };
+type LineResult = { line: OrderLine; problem: null } | { line: null; problem: LineProblem };
 
 /** Returns the selected options in menu order. */
 export function getSelectedOptions(item: MenuItem, optionIds: readonly string[]): ItemOption[] {
@@ -20,10 +20,7 @@ export function getSelectedOptions(item: MenuItem, optionIds: readonly string[])
 }
 
 /** Returns the first group with fewer selections than its minimum or more than its maximum. */
-export function findInvalidGroup(
-  item: MenuItem,
-  optionIds: readonly string[],
-): OptionGroup | undefined {
+function findInvalidGroup(item: MenuItem, optionIds: readonly string[]): OptionGroup | undefined {
   return item.optionGroups.find((group) => {
     const selectedCount = group.options.filter(({ id }) => optionIds.includes(id)).length;
     return selectedCount < group.minSelections || selectedCount > group.maxSelections;

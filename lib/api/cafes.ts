@@ -65,7 +65,7 @@ const openingHoursSchema = z
   )
   .transform((days) => days.flat());
 
-export const hoursExceptionsSchema = z
+const hoursExceptionsSchema = z
   .array(
     z.object({
       date: calendarDateSchema,
