@@ -1,5 +1,4 @@
 import type { OrderErrorReason } from '@/lib/api/reasons/orders';
-import { formatEurosShort } from '@/lib/money';
 import {
   MAX_LINE_QUANTITY,
   MAX_ORDER_LINES,
@@ -74,7 +73,7 @@ export const orderErrors: Record<OrderErrorReason, string> = {
   quantity_invalid: `Wähle eine Anzahl von 1 bis ${MAX_LINE_QUANTITY}.`,
   line_count_invalid: `Eine Bestellung enthält 1 bis ${MAX_ORDER_LINES} verschiedene Artikel.`,
   note_too_long: `Verwende höchstens ${MAX_ORDER_NOTE_LENGTH} Zeichen.`,
-  order_total_too_high: `Eine Bestellung darf höchstens ${formatEurosShort(MAX_ORDER_TOTAL_CENTS, 'de')} kosten.`,
+  order_total_too_high: `Eine Bestellung darf höchstens ${MAX_ORDER_TOTAL_CENTS / 100}\u00a0€ kosten.`,
   too_many_unpaid_orders: `Du hast ${MAX_UNPAID_ORDERS} unbezahlte Bestellungen. Bezahle oder storniere zuerst eine.`,
   price_changed: 'Die Summe beträgt jetzt {{totalCents, euros}}. Bitte prüfe deine Bestellung.',
   promo_code_unknown: 'Dieser Code gilt in diesem Café nicht.',

@@ -1,5 +1,4 @@
 import type { OrderErrorReason } from '@/lib/api/reasons/orders';
-import { formatEurosShort } from '@/lib/money';
 import {
   MAX_LINE_QUANTITY,
   MAX_ORDER_LINES,
@@ -66,7 +65,7 @@ export const orderErrors: Record<OrderErrorReason, string> = {
   quantity_invalid: `Choose a quantity from 1 to ${MAX_LINE_QUANTITY}.`,
   line_count_invalid: `An order holds 1 to ${MAX_ORDER_LINES} different items.`,
   note_too_long: `Use at most ${MAX_ORDER_NOTE_LENGTH} characters.`,
-  order_total_too_high: `An order can total at most ${formatEurosShort(MAX_ORDER_TOTAL_CENTS, 'en')}.`,
+  order_total_too_high: `An order can total at most €${MAX_ORDER_TOTAL_CENTS / 100}.`,
   too_many_unpaid_orders: `You have ${MAX_UNPAID_ORDERS} unpaid orders. Pay or cancel one first.`,
   price_changed: 'The total is now {{totalCents, euros}}. Please check your order.',
   promo_code_unknown: 'This code is not valid at this café.',

@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { renderAsync, screen, userEvent } from '@testing-library/react-native';
 
 import { App } from '@/app/App';
+import { prepareApp } from '@/app/prepareApp';
 import { DEMO_COMPANY } from '@/dev/app/company';
 import { subscribeToAuthUserId } from '@/services/auth';
 import { clearPersistedStores } from '@/store/persistedStore';
@@ -40,7 +41,7 @@ test('without a session, the app opens the sign-in form', async () => {
     return () => {};
   });
 
-  await renderAsync(<App settings={SETTINGS} />);
+  await renderAsync(<App settings={SETTINGS} preparation={prepareApp()} />);
 
   expect(await screen.findByRole('button', { name: 'Sign in' }, IMPORT_TIMEOUT)).toBeOnTheScreen();
 });
@@ -51,7 +52,7 @@ test('a saved order opens from Discover before Firebase has answered', async () 
     orders: [buildOrder({ pickupAt: Date.now() })],
     endedOrders: [],
   });
-  await renderAsync(<App settings={SETTINGS} />);
+  await renderAsync(<App settings={SETTINGS} preparation={prepareApp()} />);
 
   await userEvent.press(await screen.findByText('0472', {}, IMPORT_TIMEOUT));
 
