@@ -46,6 +46,8 @@ export function CafePanel({
     ListHeaderComponent: props.header,
     ListEmptyComponent: props.fallback,
     ItemSeparatorComponent: Divider,
+    // No more rows fit into the half-open sheet of the first frame.
+    initialNumToRender: 4,
     windowSize: 5,
     showsVerticalScrollIndicator: false,
     contentContainerStyle: { paddingHorizontal: layout.gutter, paddingBottom: props.bottomInset },
