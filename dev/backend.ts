@@ -8,7 +8,7 @@ import type { ServerContext } from '@/functions/src/core/context';
 import { addCleanup, CommandError } from '@/scripts/command';
 import { getFunctionsBuildOptions } from '@/scripts/functionsBundle';
 import { connectAdminClients } from '@/test/emulator/adminClients';
-import { requestJson } from '@/test/emulator/emulatorApi';
+import { clearProject, requestJson } from '@/test/emulator/emulatorApi';
 import { getFunctionsDirectory, startEmulators } from '@/test/emulator/emulators';
 import { getRunPath, getStack } from '@/test/emulator/environment';
 import { PROJECT_ID, type Stack } from '@/test/emulator/stack';
@@ -33,6 +33,10 @@ async function bundleFunctions(): Promise<esbuild.BuildContext> {
   return bundler;
 }
 
+async function callEmptyCallable(): Promise<void> {
+  await requestJson('POST', `${getStack().functionsUrl}/emptyCallable`, { data: null });
+}
+
 /** Starts the three emulators and the stand-ins. Returns the functions' bundler. */
 export async function startBackend(stack: Stack): Promise<esbuild.BuildContext> {
   resetStackTime();
@@ -40,7 +44,7 @@ export async function startBackend(stack: Stack): Promise<esbuild.BuildContext> 
   await startStandInHost(stack, connectAdminClients(PROJECT_ID).db);
   await startEmulators(stack, { withFunctions: true });
   // The CLI reports that it is ready even if the functions failed to load.
-  await requestJson('POST', `${stack.functionsUrl}/emptyCallable`, { data: null }).catch(() => {
+  await callEmptyCallable().catch(() => {
     throw new CommandError(`The functions did not load. See ${getRunPath('emulators.log')}`);
   });
   return bundler;
@@ -54,4 +58,12 @@ export function connectToBackend(): ServerContext {
 
 export async function triggerScheduledJobs(): Promise<void> {
   await requestJson('POST', `${getStack().functionsUrl}/runScheduledJobs`, {});
+}
+
+/** Empties the project that has functions, including what a running trigger writes afterwards. */
+export async function clearBackend(): Promise<void> {
+  await clearProject(PROJECT_ID);
+  // The emulator runs one invocation at a time, so this waits for every queued trigger.
+  await callEmptyCallable();
+  await clearProject(PROJECT_ID);
 }

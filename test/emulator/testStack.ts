@@ -1,15 +1,14 @@
-import { connectToBackend, startBackend } from '@/dev/backend';
+import { clearBackend, connectToBackend, startBackend } from '@/dev/backend';
 import { loadDemoData } from '@/dev/demo/loadDemoData';
 import { resetStackTime } from '@/dev/standIns/clock';
 import { addCleanup, CommandError } from '@/scripts/command';
 
 import { findChromium } from './chromium';
-import { clearProject } from './emulatorApi';
 import { startEmulators } from './emulators';
 import { getRunPath, selectStack } from './environment';
 import { exportDevApp } from './expo';
 import { requireEmulatorTools, requireFreePorts } from './prerequisites';
-import { PROJECT_ID, type Stack } from './stack';
+import type { Stack } from './stack';
 import { serveWebExport } from './staticServer';
 
 /**
@@ -32,7 +31,7 @@ export function usesDefaultProject(level: StackLevel): boolean {
 }
 
 async function restoreDemoData(): Promise<void> {
-  await clearProject(PROJECT_ID);
+  await clearBackend();
   resetStackTime();
   await loadDemoData(connectToBackend(), () => {});
 }

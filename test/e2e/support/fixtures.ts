@@ -1,11 +1,10 @@
 /* eslint-disable no-empty-pattern -- Playwright reads a fixture's dependencies from the pattern. */
 import { type BrowserContext, expect, type Page, test as baseTest } from '@playwright/test';
 
-import { connectToBackend } from '@/dev/backend';
+import { clearBackend, connectToBackend } from '@/dev/backend';
 import { getStackTime, resetStackTime, setStackTime } from '@/dev/standIns/clock';
 import type { ServerContext } from '@/functions/src/core/context';
-import { clearProject } from '@/test/emulator/emulatorApi';
-import { LOOPBACK_HOST, PROJECT_ID } from '@/test/emulator/stack';
+import { LOOPBACK_HOST } from '@/test/emulator/stack';
 import { createDevice, type DeviceOptions } from '@/test/support/appPage';
 import { DEFAULT_NOW } from '@/test/support/builders';
 import { createTestProject } from '@/test/support/testProject';
@@ -41,7 +40,7 @@ export const test = baseTest.extend<TestFixtures, { serverContext: ServerContext
 
   server: [
     async ({ serverContext }, provide) => {
-      await clearProject(PROJECT_ID);
+      await clearBackend();
       setStackTime(DEFAULT_NOW);
       await provide(createTestProject(serverContext));
       resetStackTime();
